@@ -1,0 +1,20 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native.*",
+  "@react-native.*",
+  "@react-navigation",
+  "@dr.pogodin",
+  "lucide-react-native",
+  "standard-navigation",
+  "uuid",
+];
+
+export default {
+  preset: "@react-native/jest-preset",
+  roots: ["src"],
+  testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
+  testTimeout: 60_000,
+  transform: { "\\.(m?js|tsx?)$": "babel-jest" },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`,
+  ],
+};
