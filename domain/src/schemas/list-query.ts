@@ -1,0 +1,33 @@
+import { array, boolean, number, object, string } from "yup";
+import { ORDER_STATUSES } from "../enums";
+import { LIMITS } from "../limits";
+import { lineSchema, uuidSchema } from "./fields";
+
+function omitEmptyString(value: unknown): unknown {
+  return value === "" ? undefined : value;
+}
+
+function splitCommaList(value: unknown): unknown {
+  return typeof value === "string" ? value.split(",").filter(Boolean) : value;
+}
+
+export const pageQuerySchema = object({
+  cursor: string().transform(omitEmptyString).nullable(),
+  limit: number()
+    .integer()
+    .min(1)
+    .transform((limit: number) => Math.min(limit, LIMITS.maxPageSize))
+    .default(LIMITS.defaultPageSize),
+});
+
+export const patientQuerySchema = pageQuerySchema.shape({
+  text: lineSchema.default(""),
+});
+
+export const orderQuerySchema = patientQuerySchema.shape({
+  status: array(string().oneOf(ORDER_STATUSES).required())
+    .transform(splitCommaList)
+    .default([]),
+  patientId: uuidSchema.transform(omitEmptyString),
+  unread: boolean().default(false),
+});
