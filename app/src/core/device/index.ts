@@ -1,0 +1,8 @@
+export * from "./camera";
+export type * from "./device";
+export type * from "./file-store";
+export * from "./grayscale";
+export type * from "./images";
+export type * from "./keyboard";
+export type * from "./pickers";
+export * from "./use-device";
