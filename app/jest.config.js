@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
 export default {
   preset: "@react-native/jest-preset",
   roots: ["src"],
+  resolver: "react-native-worklets/jest/resolver.js",
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
   testTimeout: 60_000,
   transform: { "\\.(m?js|tsx?)$": "babel-jest" },
