@@ -18,6 +18,10 @@ export const ERROR_CATALOG = {
     0,
     "We couldn't reach Solewright. Check your connection and try again.",
   ),
+  download_failed: defineError(
+    0,
+    "That file didn't download. Check your connection and free space, then try again.",
+  ),
   malformed_request: defineError(
     400,
     "That request couldn't be read. Please try again.",

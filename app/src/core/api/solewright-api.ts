@@ -43,6 +43,12 @@ export interface AuthApi {
   onSessionExpired(listener: () => void): () => void;
 }
 
+export interface HealthApi {
+  checkHealth(): Promise<void>;
+  /** Fires when a call other than `checkHealth` gets no response. */
+  onUnreachable(listener: () => void): () => void;
+}
+
 export interface AccountApi {
   getCurrentUser(): Promise<User>;
   updateProfile(input: ProfileInput): Promise<User>;
@@ -159,7 +165,7 @@ export type UserApi = AccountApi &
   LiveApi;
 
 /** Every refusal and network failure rejects with a `ServiceError`. */
-export interface SolewrightApi extends AuthApi {
+export interface SolewrightApi extends AuthApi, HealthApi {
   /**
    * Calls made as `userId`. They reject with `unauthenticated` once that user's
    * credentials are gone, so pending work is never sent as the next user.

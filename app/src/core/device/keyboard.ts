@@ -13,8 +13,8 @@ export interface KeyboardAdapter {
   /** Keeps the focused input in view. Rendered inside `AvoidingView`. */
   readonly FormScrollView: ComponentType<FormScrollViewProps>;
   /**
-   * Reports hardware key presses (`KeyboardEvent.key` values) outside text inputs
-   * and dialogs. `listener` returns true to consume the key.
+   * Reports hardware key presses (`KeyboardEvent.key` values) outside text inputs.
+   * `listener` returns true to consume the key.
    */
   onShortcut(listener: (key: string) => boolean): () => void;
 }

@@ -1,0 +1,9 @@
+import type { PaymentMethod, ShoeSizeSystem } from "@solewright/domain";
+
+/** Choices that the app remembers for one user on one device. */
+export interface Preferences {
+  readonly shoeSizeSystem?: ShoeSizeSystem;
+  readonly currency?: string;
+  readonly paymentMethod?: PaymentMethod;
+  readonly hasSeenCameraHelp?: boolean;
+}

@@ -1,0 +1,122 @@
+import type { User } from "@solewright/domain";
+import type { QueryClient } from "@tanstack/react-query";
+import type { StoreApi } from "zustand/vanilla";
+import type { UserApi } from "../api/solewright-api";
+import type { ConnectivityMonitor } from "../connectivity/connectivity-monitor";
+import {
+  startLiveConnection,
+  type LiveConnection,
+} from "../live/live-connection";
+import { createMediaCache, type MediaCache } from "../media/media-cache";
+import {
+  createQueryClient,
+  refreshOrder,
+  refreshQueries,
+} from "../query/query-client";
+import { persistQueries } from "../query/query-persistence";
+import type { DocumentStorage } from "../storage/json-document";
+import type { Preferences } from "./preferences";
+import { openStoredState } from "./stored-state";
+
+/** Everything that belongs to the signed-in user, with one teardown. */
+export interface UserSession {
+  readonly userId: string;
+  readonly api: UserApi;
+  readonly userStore: StoreApi<User>;
+  readonly preferencesStore: StoreApi<Preferences>;
+  readonly queryClient: QueryClient;
+  readonly mediaCache: MediaCache;
+  readonly live: LiveConnection;
+  readonly refreshUser: () => Promise<void>;
+  readonly close: () => Promise<void>;
+}
+
+interface UserSessionOptions {
+  readonly userId: string;
+  /** Given after a sign-in; otherwise the stored record is used. */
+  readonly user?: User;
+  readonly api: UserApi;
+  readonly storage: DocumentStorage;
+  readonly connectivity: ConnectivityMonitor;
+}
+
+export function getUserDirectory(userId: string): string {
+  return `users/${userId}`;
+}
+
+/** Holds only copies of server records, never unsent work. */
+export function getCacheDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/cache`;
+}
+
+export async function openUserSession({
+  userId,
+  user,
+  api,
+  storage,
+  connectivity,
+}: UserSessionOptions): Promise<UserSession> {
+  const directory = getUserDirectory(userId);
+  const cacheDirectory = getCacheDirectory(userId);
+  const queryClient = createQueryClient();
+  const mediaCache = createMediaCache(
+    api,
+    storage.files,
+    `${cacheDirectory}/media`,
+  );
+
+  const userState = await openStoredState<User>(
+    storage,
+    `${cacheDirectory}/user`,
+    (storedUser) => user ?? storedUser ?? api.getCurrentUser(),
+  );
+  const [preferences, stopPersistingQueries] = await Promise.all([
+    openStoredState<Preferences>(
+      storage,
+      `${directory}/preferences`,
+      (stored) => stored ?? {},
+    ),
+    persistQueries(queryClient, storage, `${cacheDirectory}/queries`),
+  ]);
+
+  mediaCache
+    .evictOrders((orderId) => !queryClient.getQueryState(["order", orderId]))
+    .catch((error) => console.warn("Could not evict cached media", error));
+
+  async function refreshUser(): Promise<void> {
+    const userBeforeRequest = userState.store.getState();
+    const currentUser = await api.getCurrentUser();
+    // A change that was stored during the request may be newer than this reply.
+    if (userState.store.getState() !== userBeforeRequest) return refreshUser();
+    userState.store.setState(currentUser);
+  }
+
+  const live = startLiveConnection({
+    api,
+    connectivity,
+    onEvent: ({ orderId }) => void refreshOrder(queryClient, orderId),
+    onReady: () =>
+      void Promise.allSettled([refreshQueries(queryClient), refreshUser()]),
+  });
+
+  return {
+    userId,
+    api,
+    userStore: userState.store,
+    preferencesStore: preferences.store,
+    queryClient,
+    mediaCache,
+    live,
+    refreshUser,
+    async close() {
+      live.close();
+      mediaCache.close();
+      await Promise.all([
+        userState.close(),
+        preferences.close(),
+        stopPersistingQueries(),
+      ]);
+      queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { Media } from "@solewright/domain";
+import type { MediaApi, MediaSize } from "../api/solewright-api";
+import type { FileStore } from "../device";
+
+export type MediaReference = Pick<Media, "id" | "orderId" | "mime">;
+
+/** Files of placed orders on this device, in one directory per order. */
+export interface MediaCache {
+  readonly getOrderDirectory: (orderId: string) => string;
+  /** Resolves to a path in the file store. Media never change, so each is downloaded once. */
+  readonly fetchMedia: (
+    media: MediaReference,
+    size: MediaSize,
+  ) => Promise<string>;
+  readonly evictOrders: (
+    shouldEvict: (orderId: string) => boolean,
+  ) => Promise<void>;
+  readonly close: () => void;
+}
+
+export function createMediaCache(
+  api: MediaApi,
+  files: FileStore,
+  directory: string,
+): MediaCache {
+  const pendingFetches = new Map<string, Promise<string>>();
+  const getOrderDirectory = (orderId: string): string =>
+    `${directory}/${orderId}`;
+  let isClosed = false;
+
+  async function downloadIfMissing(
+    mediaId: string,
+    size: MediaSize,
+    path: string,
+  ): Promise<string> {
+    if (await files.exists(path)) return path;
+    await api.downloadMedia(mediaId, size, path);
+    // A download that outlives a sign-out must not leave a photo behind.
+    if (isClosed) await files.remove(path);
+    return path;
+  }
+
+  return {
+    getOrderDirectory,
+
+    fetchMedia({ id, orderId, mime }, size) {
+      const extension = mime === "application/pdf" ? "pdf" : "jpg";
+      const path = `${getOrderDirectory(orderId)}/${id}-${size}.${extension}`;
+      let pendingFetch = pendingFetches.get(path);
+      if (!pendingFetch) {
+        pendingFetch = downloadIfMissing(id, size, path).finally(() =>
+          pendingFetches.delete(path),
+        );
+        pendingFetches.set(path, pendingFetch);
+      }
+      return pendingFetch;
+    },
+
+    async evictOrders(shouldEvict) {
+      for (const orderId of await files.listDirectory(directory)) {
+        if (!isClosed && shouldEvict(orderId))
+          await files.remove(getOrderDirectory(orderId));
+      }
+    },
+
+    close() {
+      isClosed = true;
+    },
+  };
+}
