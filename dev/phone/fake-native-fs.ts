@@ -54,7 +54,7 @@ export function readFile(path: string): Promise<string> {
   return fakeDisk.runOperation(() => fakeDisk.getFile(path).toString());
 }
 
-/** Implements the "ascii" encoding, which the library decodes as Latin-1. */
+/** Implements the "base64" encoding only. */
 export function read(
   path: string,
   length: number,
@@ -63,12 +63,12 @@ export function read(
   return fakeDisk.runOperation(() => {
     const remainder = fakeDisk.getFile(path).subarray(position);
     if (fakeDisk.platform === "ios") {
-      return remainder.toString("latin1", 0, length || undefined);
+      return remainder.toString("base64", 0, length || undefined);
     }
     if (remainder.length === 0 && length > 0) {
       throw createNativeError("RNFS", `read past the end of ${path}`);
     }
-    return remainder.toString("latin1", 0, length);
+    return remainder.toString("base64", 0, length);
   });
 }
 
