@@ -1,0 +1,41 @@
+import { existsSync } from "node:fs";
+import pg from "pg";
+import { toClientConfig } from "../../server/src/db/pool";
+
+const DEBIAN_SOCKET_DIRECTORY = "/var/run/postgresql";
+const DEFAULT_SOCKET_DIRECTORY = "/tmp";
+
+function getServerUrl(): string {
+  const { DATABASE_URL, PGHOST } = process.env;
+  const socketDirectory = existsSync(DEBIAN_SOCKET_DIRECTORY)
+    ? DEBIAN_SOCKET_DIRECTORY
+    : DEFAULT_SOCKET_DIRECTORY;
+  return (
+    DATABASE_URL?.trim() || `postgresql:///?host=${PGHOST || socketDirectory}`
+  );
+}
+
+/**
+ * The URL of `databaseName` on the server at DATABASE_URL. The database that
+ * DATABASE_URL itself names is never used. `URL` cannot parse `user@/name`.
+ */
+export function getDatabaseUrl(databaseName: string): string {
+  const match = /^(postgres(?:ql)?:\/\/[^/?]*)[^?]*(.*)$/.exec(getServerUrl());
+  if (!match) throw new Error("DATABASE_URL must start with postgresql://");
+  const [, schemeAndAuthority, query] = match;
+  return `${schemeAndAuthority}/${databaseName}${query}`;
+}
+
+/** Runs one statement in the server's maintenance database. */
+export async function queryServer(
+  statement: string,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
+  const client = new pg.Client(toClientConfig(getDatabaseUrl("postgres")));
+  try {
+    await client.connect();
+    return await client.query(statement, values);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,5 @@
+export {
+  startSmtpInbox,
+  type InboxMessage,
+  type SmtpInbox,
+} from "./smtp-inbox";

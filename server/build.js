@@ -1,0 +1,17 @@
+import { build } from "esbuild";
+import manifest from "./package.json" with { type: "json" };
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ["src/main.ts", "src/invite.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  format: "esm",
+  target: "node20",
+  // The domain workspace is TypeScript source, which Node cannot import.
+  external: Object.keys(manifest.dependencies).filter(
+    (name) => name !== "@solewright/domain",
+  ),
+  logLevel: "info",
+});

@@ -1,0 +1,95 @@
+import { randomUUID } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import {
+  access,
+  mkdir,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+} from "node:fs/promises";
+import path from "node:path";
+import type { Writable } from "node:stream";
+
+/** A file being written. It gets a storage key only when it is complete. */
+export interface TemporaryFile {
+  readonly path: string;
+  /** The stream syncs the file to disk before it closes. */
+  createWriteStream(): Writable;
+  /** Moves the file to `storageKey`, atomically and durably. */
+  commit(storageKey: string): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export interface MediaStore {
+  createTemporaryFile(): TemporaryFile;
+  getPath(storageKey: string): string;
+  hasFile(storageKey: string): Promise<boolean>;
+  deleteFile(storageKey: string): Promise<void>;
+  /** Deletes what killed processes left unfinished before `cutoff`. */
+  deleteTemporaryFiles(cutoff: Date): Promise<void>;
+}
+
+export function isStorageFullError({ code }: NodeJS.ErrnoException): boolean {
+  return code === "ENOSPC" || code === "EDQUOT";
+}
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== "ENOENT") throw error;
+}
+
+/** A rename survives a power cut only after its directory has been synced. */
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+export async function openMediaStore(
+  rootDirectory: string,
+): Promise<MediaStore> {
+  const temporaryDirectory = path.resolve(rootDirectory, "tmp");
+  await mkdir(temporaryDirectory, { recursive: true, mode: 0o700 });
+
+  function getPath(storageKey: string): string {
+    return path.resolve(rootDirectory, storageKey);
+  }
+
+  function createTemporaryFile(): TemporaryFile {
+    const temporaryPath = path.join(temporaryDirectory, randomUUID());
+    return {
+      path: temporaryPath,
+      createWriteStream: () =>
+        createWriteStream(temporaryPath, { flush: true, mode: 0o600 }),
+      async commit(storageKey) {
+        const directory = path.dirname(getPath(storageKey));
+        await mkdir(directory, { recursive: true, mode: 0o700 });
+        await rename(temporaryPath, getPath(storageKey));
+        await syncDirectory(directory);
+      },
+      discard: () => rm(temporaryPath, { force: true }),
+    };
+  }
+
+  return {
+    createTemporaryFile,
+    getPath,
+    hasFile: (storageKey) =>
+      access(getPath(storageKey)).then(
+        () => true,
+        () => false,
+      ),
+    deleteFile: (storageKey) => rm(getPath(storageKey), { force: true }),
+    async deleteTemporaryFiles(cutoff) {
+      for (const name of await readdir(temporaryDirectory)) {
+        const filePath = path.join(temporaryDirectory, name);
+        const stats = await stat(filePath).catch(ignoreMissingFile);
+        if (stats && stats.mtime < cutoff) await rm(filePath, { force: true });
+      }
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import type { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { promisify } from "node:util";
+import { crc32 } from "node:zlib";
+import {
+  createValidationError,
+  LIMITS,
+  PDF_HEADER_SEARCH_BYTES,
+  ServiceError,
+} from "@solewright/domain";
+import type { Request, Response } from "express";
+import multer from "multer";
+import type { TemporaryFile } from "./media-store";
+
+const MULTIPART_LIMITS = {
+  fileSize: LIMITS.fileBytes,
+  files: 1,
+  fields: 16,
+  fieldSize: 1024,
+  fieldNestingDepth: 0,
+};
+const MAX_REQUEST_BYTES = LIMITS.fileBytes + 64 * 1024;
+const TRAILING_BYTE_COUNT = 2;
+
+/** What is learned about a file while it streams to disk. */
+export interface FileSummary {
+  byteCount: number;
+  crc: number;
+  leadingBytes: Buffer;
+  trailingBytes: Buffer;
+}
+
+async function writeAndSummarize(
+  source: Readable,
+  file: TemporaryFile,
+): Promise<FileSummary> {
+  const summary = {
+    byteCount: 0,
+    crc: 0,
+    leadingBytes: Buffer.alloc(0),
+    trailingBytes: Buffer.alloc(0),
+  };
+  source.on("data", (chunk: Buffer) => {
+    if (summary.byteCount < PDF_HEADER_SEARCH_BYTES) {
+      summary.leadingBytes = Buffer.concat([
+        summary.leadingBytes,
+        chunk.subarray(0, PDF_HEADER_SEARCH_BYTES),
+      ]);
+    }
+    summary.trailingBytes = Buffer.concat([
+      summary.trailingBytes,
+      chunk.subarray(-TRAILING_BYTE_COUNT),
+    ]).subarray(-TRAILING_BYTE_COUNT);
+    summary.byteCount += chunk.length;
+    summary.crc = crc32(chunk, summary.crc);
+  });
+  await pipeline(source, file.createWriteStream());
+  return summary;
+}
+
+/** A failed system call is the server's fault. Any other error comes from parsing the body. */
+function toUploadError(error: NodeJS.ErrnoException): Error {
+  if (error.syscall) return error;
+  return new ServiceError(
+    error.code === "LIMIT_FILE_SIZE" ? "file_too_large" : "malformed_request",
+  );
+}
+
+/** Streams the `file` part into `file`, and puts the text parts in `request.body`. */
+export async function receiveMultipart(
+  request: Request,
+  response: Response,
+  file: TemporaryFile,
+): Promise<FileSummary> {
+  if (Number(request.headers["content-length"]) > MAX_REQUEST_BYTES) {
+    throw new ServiceError("file_too_large");
+  }
+
+  let pendingWrite: Promise<FileSummary> | undefined;
+  const storage: multer.StorageEngine = {
+    _handleFile(_request, { stream }, callback) {
+      pendingWrite = writeAndSummarize(stream, file);
+      pendingWrite.then(() => callback(), callback);
+    },
+    // The caller discards `file` after any failure.
+    _removeFile: (_request, _file, callback) => callback(null),
+  };
+
+  try {
+    await promisify(
+      multer({ storage, limits: MULTIPART_LIMITS }).single("file"),
+    )(request, response);
+  } catch (error) {
+    // A write that is still opening would recreate the file after it is discarded.
+    await Promise.allSettled([pendingWrite]);
+    throw toUploadError(error as Error);
+  }
+  if (!pendingWrite) throw createValidationError({ file: "required" });
+  return pendingWrite;
+}

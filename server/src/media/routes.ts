@@ -1,0 +1,65 @@
+import { mediaUploadSchema, parseInput } from "@solewright/domain";
+import { Router } from "express";
+import type { Context } from "../context";
+import { parseId, parseOrderId } from "../http/parse-id";
+import { findOrderState, requireOrder } from "../orders/access";
+import { receiveMultipart } from "./multipart";
+import { getMedia, removeMedia } from "./service";
+import { ensureThumbnail } from "./thumbnails";
+import { storeUpload } from "./upload-service";
+
+// The media directory may itself be below a dot directory.
+const SEND_OPTIONS = { dotfiles: "allow", lastModified: false } as const;
+
+export function createMediaRouter(context: Context): Router {
+  const { pool, mediaStore } = context;
+  const router = Router();
+
+  router.post("/orders/:orderId/media", async (request, response) => {
+    const { user, params } = request;
+    const order = requireOrder(
+      await findOrderState(pool, user, parseOrderId(params)),
+    );
+
+    const file = mediaStore.createTemporaryFile();
+    try {
+      const summary = await receiveMultipart(request, response, file);
+      const fields = parseInput(mediaUploadSchema, request.body);
+      const media = await storeUpload(context, user, order.id, {
+        fields,
+        file,
+        summary,
+      });
+      response.status(201).json(media);
+    } catch (error) {
+      await file.discard();
+      throw error;
+    }
+  });
+
+  router.get("/media/:mediaId", async ({ user, params, query }, response) => {
+    const { storageKey, mime, fileName } = await getMedia(
+      pool,
+      user,
+      parseId(params.mediaId),
+    );
+    const isImage = mime === "image/jpeg";
+    const path =
+      isImage && query.size === "thumb"
+        ? await ensureThumbnail(mediaStore, storageKey)
+        : mediaStore.getPath(storageKey);
+
+    response.set(
+      "Content-Disposition",
+      `${isImage ? "inline" : "attachment"}; filename="${fileName}"`,
+    );
+    response.sendFile(path, SEND_OPTIONS);
+  });
+
+  router.delete("/media/:mediaId", async ({ user, params }, response) => {
+    await removeMedia(context, user, parseId(params.mediaId));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

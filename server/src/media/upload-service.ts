@@ -1,0 +1,123 @@
+import {
+  LIMITS,
+  ServiceError,
+  type Actor,
+  type Media,
+  type mediaUploadSchema,
+} from "@solewright/domain";
+import type { InferType } from "yup";
+import type { Context } from "../context";
+import { isDuplicateIdError } from "../db/errors";
+import { runTransaction } from "../db/transaction";
+import {
+  assertDraft,
+  assertPlaced,
+  lockOrderState,
+  requireOrder,
+} from "../orders/access";
+import { assertSameContent } from "../orders/resend";
+import type { TemporaryFile } from "./media-store";
+import type { FileSummary } from "./multipart";
+import { normalizeFile } from "./normalize-file";
+import {
+  deleteMediaRow,
+  insertMedia,
+  listMediaRows,
+  type MediaRow,
+  type NewMedia,
+} from "./queries";
+import { generateStorageKey } from "./storage-keys";
+
+interface Upload {
+  readonly fields: InferType<typeof mediaUploadSchema>;
+  readonly file: TemporaryFile;
+  readonly summary: FileSummary;
+}
+
+function toMedia({
+  revision,
+  uploadChecksum,
+  uploadedBy,
+  ...media
+}: MediaRow): Media {
+  return media;
+}
+
+/** Returns the stored record instead when `media` is a resend, or older than the slot's photo. */
+function recordMedia(
+  { pool, clock }: Context,
+  actor: Actor,
+  media: NewMedia,
+): Promise<Media> {
+  const {
+    id,
+    orderId,
+    kind,
+    revision = Infinity,
+    replacesSlot,
+    uploadChecksum,
+    uploadedBy,
+  } = media;
+  return runTransaction(pool, async (db) => {
+    const order = requireOrder(await lockOrderState(db, actor, orderId));
+    const rows = await listMediaRows(db, orderId);
+    const stored = rows.find((row) => row.id === id);
+    if (stored) {
+      assertSameContent(stored, {
+        kind,
+        replacesSlot,
+        uploadChecksum,
+        uploadedBy,
+      });
+      return toMedia(stored);
+    }
+
+    if (kind === "followup") {
+      assertPlaced(order);
+      if (rows.length >= LIMITS.filesPerOrder)
+        throw new ServiceError("file_limit");
+    } else {
+      assertDraft(order);
+      const previous = rows.find((row) => row.kind === kind);
+      if (previous && previous.revision > revision) return toMedia(previous);
+      if (previous) await deleteMediaRow(db, previous.id);
+    }
+    return insertMedia(db, media, clock.now());
+  });
+}
+
+/** Commits the file before its row, so that a crash never leaves a row without a file. */
+export async function storeUpload(
+  context: Context,
+  actor: Actor,
+  orderId: string,
+  { fields, file, summary }: Upload,
+): Promise<Media> {
+  const { mediaStore, clock } = context;
+  const properties = await normalizeFile(file, summary, fields.kind);
+  const storageKey = generateStorageKey(properties.mime);
+  await file.commit(storageKey);
+
+  try {
+    const media = await recordMedia(context, actor, {
+      ...fields,
+      ...properties,
+      orderId,
+      storageKey,
+      replacesSlot:
+        fields.kind === "followup" ? (fields.replacesSlot ?? null) : null,
+      takenAt: (fields.takenAt ?? clock.now()).toISOString(),
+      uploadChecksum: `${summary.byteCount}:${summary.crc}`,
+      uploadedBy: actor.id,
+    });
+    if (media.storageKey !== storageKey)
+      await mediaStore.deleteFile(storageKey);
+    return media;
+  } catch (error) {
+    // After any other error the row may have been committed, so its file must stay.
+    const isRefusal =
+      error instanceof ServiceError || isDuplicateIdError(error);
+    if (isRefusal) await mediaStore.deleteFile(storageKey);
+    throw error;
+  }
+}

@@ -1,0 +1,49 @@
+import type { Context, Dependencies } from "./context";
+import { createApp } from "./http/create-app";
+import { createHttpServer } from "./http/http-server";
+import { startJobRunner } from "./jobs/job-runner";
+import { startLiveServer } from "./live/live-server";
+import { createRateLimiter } from "./rate-limits/rate-limiter";
+import type { ServerSettings } from "./settings/server-settings";
+
+interface ServerOptions extends Dependencies {
+  readonly settings: ServerSettings;
+}
+
+export interface RunningServer {
+  readonly url: string;
+  /** Finishes the requests and jobs in flight. The caller ends the pool afterwards. */
+  close(): Promise<void>;
+}
+
+/** Serves the API, the live socket and the browser app, and runs jobs. The database must be migrated. */
+export async function startServer({
+  settings,
+  ...dependencies
+}: ServerOptions): Promise<RunningServer> {
+  const { host, port, transport, appSecret, rateLimits } = settings;
+  const httpServer = createHttpServer(transport);
+  const url = await httpServer.listen(host, port);
+
+  const context: Context = {
+    ...dependencies,
+    appSecret,
+    publicUrl: settings.publicUrl ?? url,
+    rateLimiter: createRateLimiter(dependencies.pool, rateLimits, appSecret),
+  };
+  httpServer.server.on("request", createApp(context, settings));
+  const liveServer = await startLiveServer(
+    context,
+    httpServer.server,
+    transport,
+  );
+  const jobRunner = await startJobRunner(context);
+
+  return {
+    url,
+    async close() {
+      liveServer.close();
+      await Promise.all([httpServer.close(), jobRunner.stop()]);
+    },
+  };
+}
