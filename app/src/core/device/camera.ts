@@ -1,3 +1,4 @@
+import type { PhotoSlot } from "@solewright/domain";
 import type { ComponentType, Ref } from "react";
 import type { DecodedImage, GrayscaleImage, PixelSize } from "./images";
 
@@ -20,9 +21,17 @@ export interface CameraHandle {
   samplePreview(): Promise<GrayscaleImage | null>;
 }
 
+/** What the guide over the preview asks for. */
+export interface CameraFraming {
+  readonly slot: PhotoSlot;
+  /** The top guide is turned by 180 degrees for a helper who faces the patient. */
+  readonly isRotated: boolean;
+}
+
 export interface CameraPreviewProps {
   readonly ref: Ref<CameraHandle>;
   readonly facing: CameraFacing;
+  readonly framing: CameraFraming;
   readonly isTorchOn: boolean;
   readonly onReady: (capabilities: CameraCapabilities) => void;
   readonly onFailure: (failure: CameraFailure) => void;

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { metrics, tones } from "../../theme/tokens";
+import { AppText } from "./AppText";
+import { IconTile } from "./IconTile";
+
+const AVATAR_TONES = ["action", "success", "warning"] as const;
+
+interface InitialsAvatarProps {
+  readonly name: string;
+  readonly size?: number;
+}
+
+function getInitials(name: string): string {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return [letters.shift(), letters.pop()].join("").toUpperCase();
+}
+
+export function InitialsAvatar({
+  name,
+  size = metrics.touchTarget,
+}: InitialsAvatarProps): ReactElement {
+  const tone = AVATAR_TONES[name.length % AVATAR_TONES.length];
+  return (
+    <IconTile tone={tone} size={size}>
+      <AppText
+        variant="heading"
+        color={tones[tone].foreground}
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(13, size / 3), lineHeight: size / 2 }}
+      >
+        {getInitials(name)}
+      </AppText>
+    </IconTile>
+  );
+}

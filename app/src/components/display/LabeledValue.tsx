@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { AppText } from "./AppText";
+
+interface LabeledValueProps {
+  readonly label: string;
+  readonly value: string;
+  readonly numberOfLines?: number;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function LabeledValue({
+  label,
+  value,
+  numberOfLines,
+  style,
+}: LabeledValueProps): ReactElement {
+  return (
+    <View style={style}>
+      <AppText variant="secondary" color="muted">
+        {label}
+      </AppText>
+      <AppText
+        variant="bodyStrong"
+        numberOfLines={numberOfLines}
+        selectable={numberOfLines === undefined}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { useRef, useState, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type TextInput } from "react-native";
+import { AppText } from "../display/AppText";
+import { Row } from "../layout/Row";
+import {
+  joinDateParts,
+  splitDateParts,
+  updateDateParts,
+  type DatePartName,
+} from "./date-parts";
+import { FieldFrame, type FieldTexts } from "./FieldFrame";
+import { TextBox, type TextBoxProps } from "./TextBox";
+
+interface DateFieldProps extends FieldTexts {
+  readonly ref?: Ref<TextInput>;
+  /** See `joinDateParts`. */
+  readonly value: string;
+  readonly onChange: (value: string) => void;
+  readonly onBlur?: () => void;
+}
+
+interface DatePartInputProps extends TextBoxProps {
+  readonly fieldLabel: string;
+  readonly name: DatePartName;
+}
+
+function DatePartInput({
+  fieldLabel,
+  name,
+  ...props
+}: DatePartInputProps): ReactElement {
+  const { t } = useTranslation();
+  const part = t(`date.${name}`);
+  return (
+    <View style={[styles.part, name === "year" && styles.year]}>
+      <AppText variant="secondary" color="muted" numberOfLines={1}>
+        {part}
+      </AppText>
+      <TextBox
+        aria-label={t("date.partLabel", { label: fieldLabel, part })}
+        placeholder={t(`date.${name}Example`)}
+        inputMode="numeric"
+        {...props}
+      />
+    </View>
+  );
+}
+
+/** A date typed as day, month and year. */
+export function DateField({
+  ref,
+  value,
+  onChange,
+  onBlur,
+  ...texts
+}: DateFieldProps): ReactElement {
+  const monthRef = useRef<TextInput>(null);
+  const yearRef = useRef<TextInput>(null);
+  const [typedParts, setTypedParts] = useState(() => splitDateParts(value));
+  // `value` pads "1" to "01", which must not rewrite what is being typed.
+  const parts =
+    joinDateParts(typedParts) === value ? typedParts : splitDateParts(value);
+
+  function changePart(name: DatePartName, text: string): void {
+    const nextParts = updateDateParts(parts, name, text);
+    setTypedParts(nextParts);
+    onChange(joinDateParts(nextParts));
+
+    const isComplete = nextParts[name] !== "" && text.length >= 2;
+    if (isComplete && name === "day" && !nextParts.month)
+      monthRef.current?.focus();
+    if (isComplete && name === "month" && !nextParts.year)
+      yearRef.current?.focus();
+  }
+
+  const shared = { fieldLabel: texts.label, isInvalid: Boolean(texts.error) };
+  return (
+    <FieldFrame {...texts}>
+      <Row style={styles.parts}>
+        <DatePartInput
+          {...shared}
+          ref={ref}
+          name="day"
+          value={parts.day}
+          onChangeText={(text) => changePart("day", text)}
+        />
+        <DatePartInput
+          {...shared}
+          ref={monthRef}
+          name="month"
+          value={parts.month}
+          onChangeText={(text) => changePart("month", text)}
+        />
+        <DatePartInput
+          {...shared}
+          ref={yearRef}
+          name="year"
+          value={parts.year}
+          onChangeText={(text) => changePart("year", text)}
+          onBlur={onBlur}
+        />
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { maxWidth: 360 },
+  part: { flex: 2, gap: 2 },
+  year: { flex: 3 },
+});

@@ -1,0 +1,108 @@
+import {
+  matchesSearchTerms,
+  toSearchKey,
+  toSearchTerms,
+} from "@solewright/domain";
+import Check from "lucide-react-native/icons/check";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { colors, metrics, space } from "../../theme/tokens";
+import { Touchable } from "../controls/Touchable";
+import { AppText } from "../display/AppText";
+import { layoutStyles } from "../layout/layout-styles";
+import { Sheet } from "../overlays/Sheet";
+import { NoMatchMessage } from "../states/NoMatchMessage";
+import { SearchBox } from "./SearchBox";
+
+export interface PickerOption {
+  readonly value: string;
+  readonly label: string;
+  /** Other names that find this option, such as "UK". */
+  readonly aliases?: readonly string[];
+}
+
+interface OptionSheetProps {
+  readonly title: string;
+  readonly options: readonly PickerOption[];
+  readonly value: string;
+  readonly onSelect: (value: string) => void;
+  readonly onClose: () => void;
+}
+
+/** Options that match `text`, exact matches first. */
+function searchOptions(
+  options: readonly PickerOption[],
+  text: string,
+): PickerOption[] {
+  const terms = toSearchTerms(text);
+  const exactMatches: PickerOption[] = [];
+  const partialMatches: PickerOption[] = [];
+  for (const option of options) {
+    const keys = [option.label, ...(option.aliases ?? [])].map(toSearchKey);
+    if (keys.includes(terms.join(" "))) exactMatches.push(option);
+    else if (matchesSearchTerms(keys.join(" "), terms))
+      partialMatches.push(option);
+  }
+  return [...exactMatches, ...partialMatches];
+}
+
+export function OptionSheet({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: OptionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const matches = searchOptions(options, searchText);
+
+  function selectFirstMatch(): void {
+    if (searchText !== "" && matches.length > 0) onSelect(matches[0].value);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} hasOwnScrolling>
+      <View style={styles.search}>
+        <SearchBox
+          label={t("search.label")}
+          value={searchText}
+          onChangeText={setSearchText}
+          onSubmitEditing={selectFirstMatch}
+          autoFocus
+        />
+      </View>
+      <FlatList
+        data={matches}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={16}
+        ListEmptyComponent={NoMatchMessage}
+        renderItem={({ item }) => (
+          <Touchable onPress={() => onSelect(item.value)} style={styles.option}>
+            <AppText
+              variant={item.value === value ? "bodyBold" : "body"}
+              style={layoutStyles.fill}
+            >
+              {item.label}
+            </AppText>
+            {item.value === value && <Check size={20} color={colors.action} />}
+          </Touchable>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  option: {
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderColor: colors.quietFill,
+    flexDirection: "row",
+    marginHorizontal: space.lg,
+    minHeight: metrics.fieldHeight,
+  },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { useDevice, type FormScrollViewProps } from "../../core/device";
+import { space } from "../../theme/tokens";
+import { layoutStyles } from "./layout-styles";
+
+interface ScrollBodyProps extends FormScrollViewProps {
+  readonly isFullWidth?: boolean;
+}
+
+/** Scrolling content with the standard gutter, at a readable width. */
+export function ScrollBody({
+  isFullWidth,
+  contentContainerStyle,
+  ...props
+}: ScrollBodyProps): ReactElement {
+  const { FormScrollView } = useDevice().keyboard;
+  return (
+    <FormScrollView
+      keyboardShouldPersistTaps="handled"
+      // iOS number pads have no key that closes them.
+      keyboardDismissMode={Platform.OS === "ios" ? "on-drag" : "none"}
+      {...props}
+      contentContainerStyle={[
+        styles.content,
+        !isFullWidth && layoutStyles.readableColumn,
+        contentContainerStyle,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useFeedbackState } from "./feedback-state";
+import { FeedbackHost } from "./FeedbackHost";
+
+interface OverlayProps {
+  readonly label: string;
+  /** Called on Escape and on Android's back gesture. */
+  readonly onClose: () => void;
+  readonly children: ReactNode;
+}
+
+/** A full-screen modal layer. It is open while mounted. */
+export function Overlay({
+  label,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <SafeAreaProvider>
+        {children}
+        <FeedbackHost />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+/** For screens whose keyboard shortcuts must pause under a sheet or dialog. */
+export function useIsOverlayOpen(): boolean {
+  return useFeedbackState(
+    ({ hostIds, confirmation }) => hostIds.length > 1 || confirmation !== null,
+  );
+}
