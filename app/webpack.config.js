@@ -1,0 +1,26 @@
+import CompressionPlugin from "compression-webpack-plugin";
+import TerserPlugin from "terser-webpack-plugin";
+import { createWebpackConfig } from "./webpack.base.js";
+
+const COMPRESSIBLE_FILES = /\.(js|css|html|svg)$/;
+
+const config = createWebpackConfig({
+  entry: "./web/index.tsx",
+  mode: "production",
+});
+
+export default {
+  ...config,
+  output: { ...config.output, clean: true },
+  optimization: {
+    minimizer: [new TerserPlugin({ minimizer: TerserPlugin.swcMinify })],
+  },
+  plugins: [
+    ...config.plugins,
+    new CompressionPlugin({ test: COMPRESSIBLE_FILES }),
+    new CompressionPlugin({
+      test: COMPRESSIBLE_FILES,
+      algorithm: "brotliCompress",
+    }),
+  ],
+};
