@@ -3,11 +3,13 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 import type { UserApi } from "../api/solewright-api";
 import type { ConnectivityMonitor } from "../connectivity/connectivity-monitor";
+import { openDraftService, type DraftService } from "../drafts/draft-service";
 import {
   startLiveConnection,
   type LiveConnection,
 } from "../live/live-connection";
 import { createMediaCache, type MediaCache } from "../media/media-cache";
+import { openOutbox, type Outbox } from "../outbox/outbox";
 import {
   createQueryClient,
   refreshOrder,
@@ -26,6 +28,8 @@ export interface UserSession {
   readonly preferencesStore: StoreApi<Preferences>;
   readonly queryClient: QueryClient;
   readonly mediaCache: MediaCache;
+  readonly drafts: DraftService;
+  readonly outbox: Outbox;
   readonly live: LiveConnection;
   readonly refreshUser: () => Promise<void>;
   readonly close: () => Promise<void>;
@@ -83,6 +87,20 @@ export async function openUserSession({
     .evictOrders((orderId) => !queryClient.getQueryState(["order", orderId]))
     .catch((error) => console.warn("Could not evict cached media", error));
 
+  const syncDependencies = {
+    files: storage.files,
+    instances: storage.instances,
+    userDirectory: directory,
+    api,
+    connectivity,
+    queryClient,
+    mediaCache,
+  };
+  const [drafts, outbox] = await Promise.all([
+    openDraftService(syncDependencies),
+    openOutbox(syncDependencies),
+  ]);
+
   async function refreshUser(): Promise<void> {
     const userBeforeRequest = userState.store.getState();
     const currentUser = await api.getCurrentUser();
@@ -94,9 +112,14 @@ export async function openUserSession({
   const live = startLiveConnection({
     api,
     connectivity,
-    onEvent: ({ orderId }) => void refreshOrder(queryClient, orderId),
-    onReady: () =>
-      void Promise.allSettled([refreshQueries(queryClient), refreshUser()]),
+    onEvent({ orderId }) {
+      void refreshOrder(queryClient, orderId);
+      drafts.checkSubmit(orderId);
+    },
+    onReady() {
+      void Promise.allSettled([refreshQueries(queryClient), refreshUser()]);
+      for (const { id } of drafts.listDrafts()) drafts.checkSubmit(id);
+    },
   });
 
   return {
@@ -106,12 +129,16 @@ export async function openUserSession({
     preferencesStore: preferences.store,
     queryClient,
     mediaCache,
+    drafts,
+    outbox,
     live,
     refreshUser,
     async close() {
       live.close();
       mediaCache.close();
       await Promise.all([
+        drafts.close(),
+        outbox.close(),
         userState.close(),
         preferences.close(),
         stopPersistingQueries(),

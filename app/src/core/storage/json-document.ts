@@ -1,6 +1,8 @@
-import type { Device } from "../device";
+import type { Device, FileStore } from "../device";
 
 const FORMAT_VERSION = 1;
+/** An empty file that precedes the first save, to tell an interrupted one from damage. */
+const MARKER_GENERATION = 0;
 
 export type DocumentStorage = Pick<Device, "files" | "instances">;
 
@@ -10,54 +12,107 @@ export interface JsonDocument<T> {
   readonly save: (data: T) => Promise<void>;
 }
 
+interface DocumentContent<T> {
+  readonly data: T | null;
+  /** A save was completed, but no generation is readable. */
+  readonly isDamaged: boolean;
+}
+
+function getGenerationPath(directory: string, generation: number): string {
+  return `${directory}/${generation}.json`;
+}
+
+/** Newest first. */
+async function listGenerations(
+  files: FileStore,
+  directory: string,
+): Promise<number[]> {
+  const names = await files.listDirectory(directory);
+  return names
+    .filter((name) => /^\d+\.json$/.test(name))
+    .map((name) => parseInt(name, 10))
+    .sort((left, right) => right - left);
+}
+
+/** For files that nothing refers to: a failure only wastes space, so it is logged. */
+export async function removeUnusedFiles(
+  files: FileStore,
+  paths: Iterable<string>,
+): Promise<void> {
+  try {
+    for (const path of paths) await files.remove(path);
+  } catch (error) {
+    console.warn("Could not remove an unused file", error);
+  }
+}
+
+/** The caller holds the document's lock. */
+export async function readDocument<T>(
+  files: FileStore,
+  directory: string,
+): Promise<DocumentContent<T>> {
+  const generations = await listGenerations(files, directory);
+  for (const generation of generations) {
+    if (generation === MARKER_GENERATION)
+      return { data: null, isDamaged: false };
+    try {
+      const { version, data } = JSON.parse(
+        await files.readText(getGenerationPath(directory, generation)),
+      ) as { version: number; data?: T };
+      if (version === FORMAT_VERSION && data !== undefined)
+        return { data, isDamaged: false };
+    } catch {
+      // An interrupted write: the previous generation is still whole.
+    }
+  }
+  return { data: null, isDamaged: generations.length > 0 };
+}
+
 /**
- * A crash-safe JSON value in `directory`. Android truncates a file before it
- * rewrites it and iOS cannot rename over one, so each save writes a new numbered
- * generation and only then deletes the older ones.
+ * Android truncates a file before it rewrites it and iOS cannot rename over one,
+ * so each save writes a new numbered generation and only then deletes the older
+ * ones. After a rejection the old value stands. The caller holds the document's lock.
  */
+export async function writeDocument(
+  files: FileStore,
+  directory: string,
+  data: unknown,
+): Promise<void> {
+  const getPath = (generation: number): string =>
+    getGenerationPath(directory, generation);
+  const generations = await listGenerations(files, directory);
+  if (generations.length === 0) {
+    await files.writeText(getPath(MARKER_GENERATION), "");
+    generations.push(MARKER_GENERATION);
+  }
+
+  const path = getPath(generations[0] + 1);
+  try {
+    await files.writeText(
+      path,
+      JSON.stringify({ version: FORMAT_VERSION, data }),
+    );
+  } catch (error) {
+    await removeUnusedFiles(files, [path]);
+    throw error;
+  }
+  await removeUnusedFiles(files, generations.map(getPath));
+}
+
+/** A crash-safe JSON value in `directory`. */
 export function createJsonDocument<T>(
   { files, instances }: DocumentStorage,
   directory: string,
 ): JsonDocument<T> {
-  const getPath = (generation: number): string =>
-    `${directory}/${generation}.json`;
-
-  /** Newest first. */
-  async function listGenerations(): Promise<number[]> {
-    const names = await files.listDirectory(directory);
-    return names
-      .filter((name) => /^\d+\.json$/.test(name))
-      .map((name) => parseInt(name, 10))
-      .sort((left, right) => right - left);
-  }
-
-  async function readNewestGeneration(): Promise<T | null> {
-    for (const generation of await listGenerations()) {
-      try {
-        return (
-          JSON.parse(await files.readText(getPath(generation))) as { data: T }
-        ).data;
-      } catch {
-        // An interrupted write: the previous generation is still whole.
-      }
-    }
-    return null;
-  }
-
-  async function writeNextGeneration(data: T): Promise<void> {
-    const generations = await listGenerations();
-    const nextGeneration = (generations.at(0) ?? 0) + 1;
-    await files.writeText(
-      getPath(nextGeneration),
-      JSON.stringify({ version: FORMAT_VERSION, data }),
-    );
-    for (const generation of generations)
-      await files.remove(getPath(generation));
-  }
-
   return {
-    load: () => instances.runExclusive(directory, readNewestGeneration),
+    load: () =>
+      instances.runExclusive(
+        directory,
+        async () => (await readDocument<T>(files, directory)).data,
+      ),
     save: (data) =>
-      instances.runExclusive(directory, () => writeNextGeneration(data)),
+      instances.runExclusive(directory, () =>
+        writeDocument(files, directory, data),
+      ),
   };
 }

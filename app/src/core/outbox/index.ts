@@ -1,0 +1,3 @@
+export type { Outbox } from "./outbox";
+export type { OutboxFollowUp, OutboxItem, OutboxPhoto } from "./outbox-item";
+export * from "./use-outbox";
