@@ -17,6 +17,15 @@ async function createDatabase(name: string): Promise<void> {
   );
 }
 
+async function dropDatabase(name: string): Promise<void> {
+  // WITH (FORCE) would be refused to an ordinary role while autovacuum is connected.
+  await queryServer(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+    [name],
+  );
+  await queryServer(`DROP DATABASE IF EXISTS ${name}`);
+}
+
 async function migrateAndGetUrl(name: string): Promise<string> {
   const url = getDatabaseUrl(name);
   await migrateDatabase(url, createLogger("error"));
@@ -25,9 +34,7 @@ async function migrateAndGetUrl(name: string): Promise<string> {
 
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `solewright_test_${randomBytes(8).toString("hex")}`;
-  async function drop(): Promise<void> {
-    await queryServer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
-  }
+  const drop = (): Promise<void> => dropDatabase(name);
 
   await createDatabase(name);
   try {
@@ -46,4 +53,8 @@ export async function ensureDevDatabase(): Promise<string> {
   );
   if (rowCount === 0) await createDatabase(DEV_DATABASE_NAME);
   return migrateAndGetUrl(DEV_DATABASE_NAME);
+}
+
+export function dropDevDatabase(): Promise<void> {
+  return dropDatabase(DEV_DATABASE_NAME);
 }

@@ -1,7 +1,7 @@
 import type { Context, Dependencies } from "./context";
 import { createApp } from "./http/create-app";
 import { createHttpServer } from "./http/http-server";
-import { startJobRunner } from "./jobs/job-runner";
+import { runJobs } from "./jobs/job-runner";
 import { startLiveServer } from "./live/live-server";
 import { createRateLimiter } from "./rate-limits/rate-limiter";
 import type { ServerSettings } from "./settings/server-settings";
@@ -37,13 +37,15 @@ export async function startServer({
     httpServer.server,
     transport,
   );
-  const jobRunner = await startJobRunner(context);
+  const jobControl = new AbortController();
+  const jobsStopped = runJobs(context, jobControl.signal);
 
   return {
     url,
     async close() {
       liveServer.close();
-      await Promise.all([httpServer.close(), jobRunner.stop()]);
+      jobControl.abort();
+      await Promise.all([httpServer.close(), jobsStopped]);
     },
   };
 }

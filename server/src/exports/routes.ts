@@ -6,6 +6,7 @@ import { parseOrderId } from "../http/parse-id";
 import { assertPlaced } from "../orders/access";
 import { getOrderDetail } from "../orders/detail-queries";
 import { createArchiveStream } from "./archive";
+import { renderTicket } from "./ticket";
 
 async function getOrderForExport(
   { pool, rateLimiter }: Context,
@@ -31,6 +32,18 @@ export function createExportRouter(context: Context): Router {
       );
       response.attachment(`${order.number}.zip`);
       await pipeline(createArchiveStream(context.mediaStore, order), response);
+    },
+  );
+
+  router.get(
+    "/orders/:orderId/ticket.html",
+    async ({ user, params }, response) => {
+      const order = await getOrderForExport(
+        context,
+        user,
+        parseOrderId(params),
+      );
+      response.send(await renderTicket(context, order));
     },
   );
 
