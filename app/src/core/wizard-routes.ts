@@ -5,8 +5,11 @@ export type WizardRoutes = {
   NewOrder:
     | { readonly patientId?: string; readonly sourceOrderId?: string }
     | undefined;
+  /** Opens a draft at its saved step. */
+  ResumeDraft: { readonly draftId: string };
 };
 
 export const WIZARD_LINKS: PathConfigMap<WizardRoutes> = {
   NewOrder: "new-order",
+  ResumeDraft: "drafts/:draftId",
 };
