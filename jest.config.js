@@ -3,6 +3,7 @@ export default {
   roots: ["domain", "server", "dev"],
   testMatch: ["**/__tests__/**/*.test.ts"],
   testTimeout: 60_000,
+  globalSetup: "./dev/database/check-database.ts",
   extensionsToTreatAsEsm: [".ts"],
   transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
 };

@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   "lucide-react-native",
   "standard-navigation",
   "uuid",
+  "image-dimensions",
   "exifreader",
 ];
 

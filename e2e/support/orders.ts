@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+import { GUIDED_SLOTS } from "@solewright/domain";
+import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
+import { CLINIC_ADDRESS } from "./accounts";
+
+const HOME_ADDRESS = {
+  line1: "7 Seaview Terrace",
+  city: "Howth",
+  postcode: "D13 K2F5",
+  country: "IE",
+};
+
+export function addPatient({ api }, fields = {}) {
+  return api.savePatient(randomUUID(), {
+    fullName: "Maya Okafor",
+    dateOfBirth: "1984-03-12",
+    ...fields,
+  });
+}
+
+export async function uploadFile({ api, device }, orderId, bytes, fields) {
+  const id = randomUUID();
+  await device.files.writeBlob(id, new Blob([bytes]));
+  return api.uploadMedia(orderId, {
+    id,
+    path: id,
+    mime: "image/jpeg",
+    ...fields,
+  });
+}
+
+async function getOrderPatient(account, fullName) {
+  if (account.user.role !== "patient") return addPatient(account, { fullName });
+  return (await account.api.listPatients({})).items[0];
+}
+
+/** Submits a complete order through the API. `files` adds or replaces file bytes by kind. */
+export async function placeOrder(
+  account,
+  {
+    patientName = "Maya Okafor",
+    patientId = undefined,
+    files = {},
+    ...fields
+  } = {},
+) {
+  const { api, user } = account;
+  const orderId = randomUUID();
+  const shipping =
+    user.role === "patient"
+      ? {
+          shipTo: "patient",
+          shipAddress: { ...HOME_ADDRESS, recipient: user.displayName },
+        }
+      : { shipTo: "clinic", shipAddress: CLINIC_ADDRESS };
+
+  await api.saveDraft(orderId, {
+    patientId: patientId ?? (await getOrderPatient(account, patientName)).id,
+    shoeSizeSystem: "EU",
+    shoeSize: 39.5,
+    shoeType: "athletic",
+    concerns: ["heel_pain"],
+    prescription: "Semi-rigid shell, 14 mm heel cup, full length.",
+    products: [{ product: "insole", quantity: 2 }],
+    ...shipping,
+    ...fields,
+  });
+  const kinds = new Set([...GUIDED_SLOTS, ...Object.keys(files)]);
+  await Promise.all(
+    [...kinds].map(async (kind) =>
+      uploadFile(
+        account,
+        orderId,
+        files[kind] ?? (await renderSamplePhoto(kind)),
+        { kind },
+      ),
+    ),
+  );
+  return api.changeStatus(orderId, { to: "submitted" });
+}
