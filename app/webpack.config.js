@@ -1,5 +1,6 @@
 import CompressionPlugin from "compression-webpack-plugin";
 import TerserPlugin from "terser-webpack-plugin";
+import { createServiceWorkerPlugin } from "./web/service-worker-plugin.js";
 import { createWebpackConfig } from "./webpack.base.js";
 
 const COMPRESSIBLE_FILES = /\.(js|css|html|svg)$/;
@@ -17,6 +18,7 @@ export default {
   },
   plugins: [
     ...config.plugins,
+    createServiceWorkerPlugin(),
     new CompressionPlugin({ test: COMPRESSIBLE_FILES }),
     new CompressionPlugin({
       test: COMPRESSIBLE_FILES,
