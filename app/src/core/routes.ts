@@ -18,7 +18,7 @@ export type RootRoutes = {
   Consent: undefined;
   ClinicSetup: undefined;
   ClinicTabs: NavigatorScreenParams<ClinicTabRoutes> | undefined;
-  PatientHome: undefined;
+  PatientHome: { readonly orderId?: string } | undefined;
   LabQueue: { readonly orderId?: string } | undefined;
   OrderDetail: { readonly orderId: string };
   Retake: { readonly orderId: string };

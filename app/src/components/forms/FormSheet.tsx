@@ -28,7 +28,7 @@ export function FormSheet({
   return (
     <Sheet
       {...props}
-      hasUnsavedChanges={submission.isDirty}
+      hasUnsavedChanges={submission.isDirty && !submission.isSubmitting}
       footer={
         <>
           <SubmissionNotice

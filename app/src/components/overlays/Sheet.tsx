@@ -12,8 +12,8 @@ import { layoutStyles } from "../layout/layout-styles";
 import { Row } from "../layout/Row";
 import { ScrollBody } from "../layout/ScrollBody";
 import { useIsWide } from "../layout/use-is-wide";
-import { requestConfirmation } from "./feedback-state";
 import { Overlay } from "./Overlay";
+import { useDiscardGuard } from "./use-discard-guard";
 
 interface SheetProps {
   readonly title: string;
@@ -93,21 +93,10 @@ function SheetPanel({
 
 /** A bottom sheet on phones and a dialog on wide screens. It is open while mounted. */
 export function Sheet(props: SheetProps): ReactElement {
-  const { t } = useTranslation();
-
-  async function closeIfConfirmed(): Promise<void> {
-    const canClose =
-      !props.hasUnsavedChanges ||
-      (await requestConfirmation({
-        title: t("discardChanges.title"),
-        message: t("discardChanges.message"),
-        confirmLabel: t("discard"),
-        cancelLabel: t("discardChanges.keep"),
-        isDestructive: true,
-      }));
-    if (canClose) props.onClose();
-  }
-  const requestClose = (): void => void closeIfConfirmed();
+  const requestClose = useDiscardGuard(
+    props.hasUnsavedChanges ?? false,
+    props.onClose,
+  );
 
   return (
     <Overlay label={props.title} onClose={requestClose}>
