@@ -1,0 +1,15 @@
+export { AddressFields } from "./components/address-fields";
+export {
+  ClinicAddressSheet,
+  ClinicNameSheet,
+} from "./components/clinic-sheets";
+export { ReceivedInvitations } from "./components/received-invitations";
+export { useAddressForm } from "./hooks/use-address-form";
+export { useClinic, useUpdateClinic } from "./hooks/use-clinic";
+export {
+  useAddPrescriptionText,
+  usePrescriptionTexts,
+  useRemovePrescriptionText,
+} from "./hooks/use-prescription-texts";
+export { ClinicSetupScreen } from "./screens/clinic-setup-screen";
+export { PrescriptionTextsScreen } from "./screens/prescription-texts-screen";

@@ -1,0 +1,111 @@
+import { useIsFocused } from "@react-navigation/native";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Hospital from "lucide-react-native/icons/hospital";
+import Settings from "lucide-react-native/icons/settings";
+import Truck from "lucide-react-native/icons/truck";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  AppText,
+  bindEnterKey,
+  Button,
+  IconButton,
+  IconTile,
+  layoutStyles,
+  PageLayout,
+  ScrollBody,
+  StepProgress,
+  SubmissionNotice,
+  TopBar,
+  useHardwareBack,
+} from "../../../components";
+import { useCurrentUser } from "../../../core/auth/use-session";
+import { describeError } from "../../../core/i18n/error-messages";
+import type { RootScreenProps } from "../../../core/routes";
+import { AddressFields } from "../components/address-fields";
+import { ClinicNameField } from "../components/clinic-name-field";
+import { ClinicSummary } from "../components/clinic-summary";
+import { ReceivedInvitations } from "../components/received-invitations";
+import { SETUP_STEPS, useClinicSetup } from "../hooks/use-clinic-setup";
+
+const STEP_ICONS = { name: Hospital, address: Truck, confirm: CircleCheck };
+
+export function ClinicSetupScreen({
+  navigation,
+}: RootScreenProps<"ClinicSetup">): ReactElement {
+  const { t } = useTranslation(["clinic", "common"]);
+  const { email } = useCurrentUser();
+  const setup = useClinicSetup();
+  const { step, creationError, openStep, submitStep } = setup;
+  const stepIndex = SETUP_STEPS.indexOf(step);
+  const progress = { step: stepIndex + 1, stepCount: SETUP_STEPS.length };
+  const openPreviousStep =
+    stepIndex > 0 ? () => openStep(SETUP_STEPS[stepIndex - 1]) : undefined;
+  useHardwareBack(useIsFocused() ? openPreviousStep : undefined);
+
+  return (
+    <PageLayout
+      offlineMessage={t("common:offline.needsConnection")}
+      header={
+        <>
+          <TopBar
+            title={t("setup.title")}
+            subtitle={t("common:stepProgress", progress)}
+            onBack={openPreviousStep}
+            action={
+              <IconButton
+                icon={Settings}
+                label={t("common:settings")}
+                onPress={() => navigation.navigate("Settings")}
+              />
+            }
+          />
+          <StepProgress {...progress} />
+        </>
+      }
+      footer={
+        <>
+          {creationError && (
+            <SubmissionNotice failureMessage={describeError(creationError)} />
+          )}
+          <Button
+            label={step === "confirm" ? t("setup.finish") : t("common:next")}
+            isBusy={setup.isCreating}
+            onPress={submitStep}
+            style={layoutStyles.grow}
+          />
+        </>
+      }
+    >
+      <ScrollBody key={step}>
+        {step === "name" && <ReceivedInvitations />}
+        <IconTile icon={STEP_ICONS[step]} size={56} />
+        <AppText variant="title" headingLevel={2}>
+          {t(`setup.${step}.heading`)}
+        </AppText>
+        <AppText color="muted">{t(`setup.${step}.description`)}</AppText>
+        {step === "name" && (
+          <>
+            <ClinicNameField
+              form={setup.nameForm}
+              {...bindEnterKey("next", submitStep)}
+            />
+            <AppText variant="secondary" color="muted">
+              {t("setup.joinHint", { email })}
+            </AppText>
+          </>
+        )}
+        {step === "address" && (
+          <AddressFields form={setup.addressForm} onSubmit={submitStep} />
+        )}
+        {step === "confirm" && (
+          <ClinicSummary
+            clinic={setup.clinic}
+            onEditName={() => openStep("name")}
+            onEditAddress={() => openStep("address")}
+          />
+        )}
+      </ScrollBody>
+    </PageLayout>
+  );
+}

@@ -1,0 +1,124 @@
+import type { PrescriptionText } from "@solewright/domain";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Button,
+  cardStyles,
+  IconButton,
+  layoutStyles,
+  PageLayout,
+  QueryContent,
+  requestConfirmation,
+  Row,
+  ScrollBody,
+  showFailure,
+  StateMessage,
+  TopBar,
+} from "../../../components";
+import { useIsOnline } from "../../../core/connectivity/use-is-online";
+import type { RootScreenProps } from "../../../core/routes";
+import { space } from "../../../theme/tokens";
+import { PrescriptionTextSheet } from "../components/prescription-text-sheet";
+import {
+  usePrescriptionTexts,
+  useRemovePrescriptionText,
+} from "../hooks/use-prescription-texts";
+
+function SavedTextCard({ id, text }: PrescriptionText): ReactElement {
+  const { t } = useTranslation(["clinic", "common"]);
+  const isOnline = useIsOnline();
+  const removal = useRemovePrescriptionText();
+
+  async function removeIfConfirmed(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("texts.removeTitle"),
+      message: t("texts.removeMessage"),
+      confirmLabel: t("common:remove"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removal.mutateAsync(id).catch(showFailure);
+  }
+
+  return (
+    <Row style={[cardStyles.surface, styles.card]}>
+      <AppText selectable style={styles.text}>
+        {text}
+      </AppText>
+      <IconButton
+        icon={Trash}
+        label={t("texts.remove")}
+        disabled={!isOnline || removal.isPending}
+        onPress={() => void removeIfConfirmed()}
+      />
+    </Row>
+  );
+}
+
+function SavedTextList({
+  texts,
+}: {
+  readonly texts: readonly PrescriptionText[];
+}): ReactElement {
+  const { t } = useTranslation("clinic");
+  if (texts.length === 0) {
+    return (
+      <StateMessage
+        icon={NotebookPen}
+        title={t("texts.emptyTitle")}
+        message={t("texts.emptyMessage")}
+      />
+    );
+  }
+  return (
+    <>
+      <AppText color="muted">{t("texts.description")}</AppText>
+      {texts.map((text) => (
+        <SavedTextCard key={text.id} {...text} />
+      ))}
+    </>
+  );
+}
+
+export function PrescriptionTextsScreen({
+  navigation,
+}: RootScreenProps<"PrescriptionTexts">): ReactElement {
+  const { t } = useTranslation("clinic");
+  const isOnline = useIsOnline();
+  const query = usePrescriptionTexts();
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <PageLayout
+      offlineMessage={t("texts.offline")}
+      header={
+        <TopBar title={t("texts.title")} onBack={() => navigation.goBack()} />
+      }
+      footer={
+        <Button
+          icon={Plus}
+          label={t("texts.add")}
+          disabled={!isOnline}
+          onPress={() => setIsAdding(true)}
+          style={layoutStyles.grow}
+        />
+      }
+    >
+      <ScrollBody>
+        <QueryContent query={query}>
+          {(texts) => <SavedTextList texts={texts} />}
+        </QueryContent>
+      </ScrollBody>
+      {isAdding && <PrescriptionTextSheet onClose={() => setIsAdding(false)} />}
+    </PageLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "flex-start", padding: space.xs, paddingLeft: space.lg },
+  text: { flex: 1, paddingVertical: space.md },
+});

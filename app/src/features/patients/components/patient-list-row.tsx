@@ -1,0 +1,28 @@
+import type { PatientFields } from "@solewright/domain";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { AppText, PersonRow } from "../../../components";
+import { colors } from "../../../theme/tokens";
+import { describeBirthDate } from "../domain/describe-birth-date";
+
+interface PatientListRowProps {
+  readonly patient: PatientFields;
+  readonly isSelected?: boolean;
+  /** Replaces the chevron. */
+  readonly trailing?: ReactNode;
+  readonly onPress: () => void;
+}
+
+export function PatientListRow({
+  patient,
+  trailing = <ChevronRight size={20} color={colors.muted} />,
+  ...props
+}: PatientListRowProps): ReactElement {
+  return (
+    <PersonRow name={patient.fullName} trailing={trailing} {...props}>
+      <AppText variant="secondary" color="muted">
+        {describeBirthDate(patient.dateOfBirth)}
+      </AppText>
+    </PersonRow>
+  );
+}
