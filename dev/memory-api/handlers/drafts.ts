@@ -1,0 +1,142 @@
+import {
+  createValidationError,
+  draftSchema,
+  EMPTY_ORDER_FIELDS,
+  findSubmitErrors,
+  formatOrderNumber,
+  LIMITS,
+  parseInput,
+  ServiceError,
+  type StatusChangeInput,
+} from "@solewright/domain";
+import type { OrderApi } from "../../../app/src/core/api/solewright-api";
+import type { Handlers, OrderRow, UserTransaction } from "../database";
+import {
+  deleteDrafts,
+  getVisibleOrder,
+  listVisibleOrders,
+  toOrder,
+  toOrderDetail,
+} from "./order-access";
+import { getPatient } from "./patients";
+import { requireClinicId } from "./users";
+
+type CopiedFields = Pick<
+  OrderRow,
+  "patientName" | "patientDateOfBirth" | "clinicName" | "createdByName"
+>;
+
+function getCopiedFields(
+  transaction: UserTransaction,
+  patientId: string,
+): CopiedFields {
+  const { database, user } = transaction;
+  const patient = getPatient(transaction, patientId);
+  return {
+    patientName: patient.fullName,
+    patientDateOfBirth: patient.dateOfBirth,
+    clinicName:
+      database.clinics.find(({ id }) => id === user.clinicId)?.name ?? null,
+    createdByName: user.displayName,
+  };
+}
+
+function getDraft(transaction: UserTransaction, orderId: string): OrderRow {
+  const order = getVisibleOrder(transaction, orderId);
+  if (order.status !== "draft") throw new ServiceError("order_submitted");
+  return order;
+}
+
+function insertDraft(
+  transaction: UserTransaction,
+  orderId: string,
+  patientId: string,
+): OrderRow {
+  const { database, user, now } = transaction;
+  const isDirect = user.role === "patient";
+  const drafts = listVisibleOrders(transaction).filter(
+    ({ status }) => status === "draft",
+  );
+  if (drafts.length >= LIMITS.draftsPerUser)
+    throw new ServiceError("draft_limit");
+
+  const draft: OrderRow = {
+    id: orderId,
+    number: null,
+    status: "draft",
+    channel: isDirect ? "direct" : "clinic",
+    clinicId: isDirect ? null : requireClinicId(user),
+    revision: 0,
+    patientId,
+    createdBy: user.id,
+    carrier: null,
+    trackingNumber: null,
+    cancellationReason: null,
+    createdAt: now.toISOString(),
+    submittedAt: null,
+    updatedAt: now.toISOString(),
+    ...EMPTY_ORDER_FIELDS,
+    ...getCopiedFields(transaction, patientId),
+  };
+  database.orders.push(draft);
+  return draft;
+}
+
+/** Checks the submit requirements, then assigns the order number. */
+export function finalizeDraft(
+  transaction: UserTransaction,
+  draft: OrderRow,
+  { revision = draft.revision, mediaIds }: StatusChangeInput,
+): void {
+  const { media } = toOrderDetail(transaction, draft);
+  const hasSameMedia =
+    !mediaIds ||
+    (mediaIds.length === media.length &&
+      media.every(({ id }) => mediaIds.includes(id)));
+  if (revision !== draft.revision || !hasSameMedia)
+    throw new ServiceError("draft_out_of_sync");
+
+  const errors = findSubmitErrors({
+    channel: draft.channel,
+    fields: draft,
+    mediaKinds: media.map(({ kind }) => kind),
+  });
+  if (Object.keys(errors).length > 0) throw createValidationError(errors);
+
+  const placedOrders = transaction.database.orders.filter(
+    ({ number }) => number !== null,
+  );
+  Object.assign(draft, getCopiedFields(transaction, draft.patientId));
+  draft.number = formatOrderNumber(placedOrders.length + 1);
+  draft.submittedAt = transaction.now.toISOString();
+  if (draft.shipTo === "patient")
+    getPatient(transaction, draft.patientId).address = draft.shipAddress;
+}
+
+export const draftHandlers: Handlers<
+  Pick<OrderApi, "saveDraft" | "deleteDraft">
+> = {
+  saveDraft(transaction, orderId, input) {
+    const { database, now } = transaction;
+    const { revision, ...fields } = parseInput(draftSchema, input);
+    const draft = database.orders.some(({ id }) => id === orderId)
+      ? getDraft(transaction, orderId)
+      : insertDraft(transaction, orderId, fields.patientId);
+
+    if (revision === undefined || revision >= draft.revision) {
+      Object.assign(
+        draft,
+        fields,
+        getCopiedFields(transaction, fields.patientId),
+      );
+      draft.revision = revision ?? draft.revision;
+      draft.updatedAt = now.toISOString();
+    }
+    return toOrder(transaction, draft);
+  },
+
+  deleteDraft(transaction, orderId) {
+    const draft = getDraft(transaction, orderId);
+    deleteDrafts(transaction, (row) => row === draft);
+  },
+};

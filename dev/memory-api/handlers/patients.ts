@@ -1,0 +1,99 @@
+import {
+  matchesSearchTerms,
+  parseInput,
+  patientQuerySchema,
+  patientSchema,
+  ServiceError,
+  toSearchKey,
+  toSearchTerms,
+} from "@solewright/domain";
+import type { PatientApi } from "../../../app/src/core/api/solewright-api";
+import type { Handlers, PatientRow, UserTransaction } from "../database";
+import { deleteDrafts } from "./order-access";
+import { selectPage } from "./rows";
+import { requireClinicId } from "./users";
+
+export function listVisiblePatients({
+  database,
+  user,
+}: UserTransaction): PatientRow[] {
+  return database.patients.filter(({ clinicId, ownerUserId }) =>
+    clinicId === null
+      ? user.role === "patient" && ownerUserId === user.id
+      : clinicId === user.clinicId,
+  );
+}
+
+export function getPatient(
+  transaction: UserTransaction,
+  patientId: string,
+): PatientRow {
+  const patient = listVisiblePatients(transaction).find(
+    ({ id }) => id === patientId,
+  );
+  if (!patient) throw new ServiceError("patient_not_found");
+  return patient;
+}
+
+function assertDeletable(
+  { database, user }: UserTransaction,
+  patientId: string,
+): void {
+  if (user.role !== "clinician") throw new ServiceError("forbidden");
+  const orders = database.orders.filter(
+    (order) => order.patientId === patientId,
+  );
+  if (orders.some(({ status }) => status !== "draft"))
+    throw new ServiceError("patient_has_orders");
+  const colleagueDraft = orders.find(({ createdBy }) => createdBy !== user.id);
+  if (colleagueDraft) {
+    throw new ServiceError("patient_has_draft", {
+      colleagueName: colleagueDraft.createdByName,
+    });
+  }
+}
+
+export const patientHandlers: Handlers<PatientApi> = {
+  getPatient,
+
+  listPatients(transaction, query) {
+    const { text, ...page } = parseInput(patientQuerySchema, query);
+    const terms = toSearchTerms(text);
+    const patients = listVisiblePatients(transaction).filter(({ fullName }) =>
+      matchesSearchTerms(toSearchKey(fullName), terms),
+    );
+    return selectPage(patients, {
+      ...page,
+      getSortKey: ({ fullName, id }) => `${toSearchKey(fullName)}\t${id}`,
+    });
+  },
+
+  savePatient(transaction, patientId, input) {
+    const { database, user } = transaction;
+    const fields = parseInput(patientSchema, input);
+    if (user.role === "patient") {
+      return Object.assign(getPatient(transaction, patientId), fields, {
+        fullName: user.displayName,
+      });
+    }
+    if (database.patients.some(({ id }) => id === patientId)) {
+      return Object.assign(getPatient(transaction, patientId), fields);
+    }
+    const patient = {
+      ...fields,
+      id: patientId,
+      clinicId: requireClinicId(user),
+      ownerUserId: user.id,
+    };
+    database.patients.push(patient);
+    return patient;
+  },
+
+  deletePatient(transaction, patientId) {
+    const { database } = transaction;
+    const patient = getPatient(transaction, patientId);
+    assertDeletable(transaction, patientId);
+    deleteDrafts(transaction, (draft) => draft.patientId === patientId);
+    database.patients = database.patients.filter((row) => row !== patient);
+  },
+};
