@@ -1,0 +1,172 @@
+import type { SampleOrder } from "./sample-order";
+import { PRESCRIPTION_TEXTS } from "./sample-teams";
+
+/** Orders that the lab is still working on, oldest first. */
+export const OPEN_ORDERS: readonly SampleOrder[] = [
+  {
+    patientName: "Walter Achterberg",
+    orderer: "cian",
+    submittedAt: [4, "10:30"],
+    photoVariant: 2,
+    extraKinds: ["foot_scale", "pressure_scan"],
+    blurredSlot: "foot_medial_r",
+    fields: {
+      shoeSize: 44,
+      shoeType: "casual",
+      concerns: ["one_leg_shorter", "curled_toes"],
+      weightKg: 88,
+      reference: "HP-0412",
+      prescription:
+        "Extra-depth toe box, soft brown leather, two straps. 8 mm lift inside the left shoe. Rocker sole both sides.",
+      products: [{ product: "custom_shoe", quantity: 1 }],
+    },
+    events: [
+      {
+        at: [4, "10:36"],
+        by: "cian",
+        amountMinor: 2700_00,
+        method: "card",
+        reference: "Deposit",
+        voidReason: "Typed an extra zero",
+      },
+      {
+        at: [4, "10:38"],
+        by: "cian",
+        amountMinor: 270_00,
+        method: "card",
+        reference: "Deposit",
+      },
+      {
+        at: [4, "13:15"],
+        by: "lab",
+        note: "The right inner side is out of focus, so we can't see the arch.",
+        retakeSlots: ["foot_medial_r"],
+      },
+      {
+        at: [3, "09:20"],
+        by: "cian",
+        note: "Walter called in this morning. Here is a sharp one.",
+        replacesSlot: "foot_medial_r",
+      },
+      { at: [3, "11:00"], by: "lab", to: "in_production" },
+    ],
+  },
+  {
+    patientName: "Declan Murphy",
+    orderer: "ruth",
+    submittedAt: [3, "16:40"],
+    photoVariant: 0,
+    fields: {
+      shoeSizeSystem: "UK",
+      shoeSize: 10,
+      shoeSizeScale: "men",
+      shoeType: "work_boot",
+      concerns: ["heel_pain", "hard_skin"],
+      weightKg: 102,
+      prescription:
+        "Firm shell, full length, for steel-toe boots. 18 mm heel cup with a soft heel pad.",
+      products: [{ product: "insole", quantity: 2 }],
+    },
+    events: [
+      { at: [2, "08:45"], by: "lab", to: "in_production" },
+      {
+        at: [2, "08:52"],
+        by: "lab",
+        amountMinor: 300_00,
+        method: "invoice",
+        reference: "INV-1087",
+      },
+    ],
+  },
+  {
+    patientName: "Amara Diallo",
+    orderer: "ruth",
+    submittedAt: [1, "12:10"],
+    photoVariant: 1,
+    extraKinds: ["foot_scale", "shoe", "pressure_scan"],
+    fields: {
+      shoeSize: 40,
+      shoeType: "athletic",
+      concerns: ["rolls_inward", "arch_pain"],
+      concernNotes: "Runs about 40 km a week, mostly on roads.",
+      weightKg: 61,
+      prescription: PRESCRIPTION_TEXTS.running,
+      products: [{ product: "insole", quantity: 1 }],
+    },
+    events: [
+      {
+        at: [1, "12:14"],
+        by: "ruth",
+        amountMinor: 150_00,
+        method: "card",
+        reference: null,
+      },
+      {
+        at: [0, "09:05"],
+        by: "ruth",
+        note: "Amara would like a blue top cover, if you have one.",
+        isUnread: true,
+      },
+    ],
+  },
+  {
+    patientName: "Margaret Keane",
+    orderer: "margaret",
+    submittedAt: [1, "19:30"],
+    photoVariant: 2,
+    fields: {
+      shoeSizeSystem: "UK",
+      shoeSize: 5.5,
+      shoeSizeScale: "women",
+      shoeType: "sandal",
+      concerns: ["tired_feet"],
+      prescription: "The same shape as my insoles, please. Navy if possible.",
+      products: [{ product: "sandal", quantity: 1 }],
+      shipTo: "patient",
+    },
+    events: [],
+  },
+  {
+    patientName: "Priya Raman",
+    orderer: "ana",
+    submittedAt: [0, "08:15"],
+    photoVariant: 3,
+    extraKinds: ["pressure_scan"],
+    fields: {
+      shoeSize: 37,
+      shoeType: "dress",
+      concerns: ["low_arches", "ball_of_foot_pain"],
+      prescription: PRESCRIPTION_TEXTS.dress,
+      products: [
+        { product: "insole", quantity: 1 },
+        { product: "sandal", quantity: 1 },
+      ],
+    },
+    events: [],
+  },
+  {
+    patientName: "Tomás Lindqvist",
+    orderer: "ana",
+    submittedAt: [0, "09:40"],
+    photoVariant: 0,
+    extraKinds: ["shoe"],
+    blurredSlot: "foot_posterior_l",
+    fields: {
+      shoeSize: 43,
+      shoeType: "athletic",
+      concerns: ["heel_pain", "rolls_inward"],
+      weightKg: 79,
+      prescription: PRESCRIPTION_TEXTS.running,
+      products: [{ product: "insole", quantity: 1 }],
+    },
+    events: [
+      {
+        at: [0, "09:55"],
+        by: "lab",
+        note: "The left heel is blurred. Could you take it again?",
+        retakeSlots: ["foot_posterior_l"],
+        isUnread: true,
+      },
+    ],
+  },
+];
