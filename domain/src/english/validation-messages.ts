@@ -19,6 +19,7 @@ export const VALIDATION_MESSAGES = {
   dateRequired: "Enter the day, month and year.",
   dateInvalid: "Enter a real date, with a four-digit year.",
   dateInFuture: "This date is in the future.",
+  dateInPast: "This date has already passed.",
   line1Required: "Enter the street address.",
   cityRequired: "Enter the town or city.",
   postcodeRequired: "Enter the postcode.",
