@@ -82,7 +82,7 @@ function drawSkin(anatomy: FootAnatomy, skin: SkinTone): string {
       "medium",
       drawStroke(anatomy.ridges, skin.highlight, 5, 0.48),
       drawStroke(anatomy.hollows, skin.shadow, 4, 0.26),
-      drawStroke(anatomy.veins, "#4d6272", 2.4, 0.2),
+      drawStroke(anatomy.veins, "#4d6272", 2.4, 0.13),
       drawStroke(anatomy.toeGaps, skin.shadow, 3.5, 0.45),
       drawStroke(anatomy.outline, skin.shadow, 2.5, 0.45),
     ),
@@ -102,11 +102,7 @@ export function drawGroundShadow({
 }: Pick<FootAnatomy, "castShadow" | "contactLine">): string {
   return (
     applyBlur("broad", drawShape(castShadow, "#1a1008", 0.4)) +
-    applyBlur(
-      "medium",
-      drawShape(castShadow, "#1a1008", 0.02),
-      drawStroke(contactLine, "#1a1008", 5, 0.6),
-    )
+    applyBlur("medium", drawStroke(contactLine, "#1a1008", 5, 0.6))
   );
 }
 

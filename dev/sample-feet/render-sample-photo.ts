@@ -1,19 +1,22 @@
 import { DRAFT_MEDIA_KINDS, type DraftMediaKind } from "@solewright/domain";
-import sharp from "sharp";
 import type { SamplePhotoOptions } from "../dev-server-address";
 import { drawFoot } from "./foot";
 import { MEDIAL_VIEW, POSTERIOR_VIEW, TOP_VIEW } from "./foot-anatomy";
 import { getPalette, VARIANT_COUNT } from "./palettes";
 import { drawPressureMap } from "./pressure-map";
+import { rasterizeSvg } from "./rasterize-svg";
 import { drawFloor, drawLighting, drawPaperSheet, drawRoom } from "./rooms";
 import { drawShoe } from "./shoe";
 import {
+  applyBlur,
   applyTransform,
   createSvgDocument,
+  SCENE_HEIGHT,
   SCENE_WIDTH,
 } from "./svg-primitives";
 
-const OUT_OF_FOCUS_SIGMA = 14;
+const MIRROR = `translate(${SCENE_WIDTH}) scale(-1 1)`;
+const HALF_TURN = `rotate(180 ${SCENE_WIDTH / 2} ${SCENE_HEIGHT / 2})`;
 
 const photosByKey = new Map<string, Promise<Buffer>>();
 
@@ -64,15 +67,11 @@ function renderJpeg(
   kind: DraftMediaKind,
   { variant, isRotated, isBlurred }: Required<SamplePhotoOptions>,
 ): Promise<Buffer> {
-  const layers = drawUnmirroredScene(kind, variant);
-  const scene = kind.endsWith("_r")
-    ? applyTransform(`translate(${SCENE_WIDTH}) scale(-1 1)`, ...layers)
-    : layers.join("");
-  return sharp(Buffer.from(createSvgDocument(scene)))
-    .rotate(isRotated ? 180 : 0)
-    .blur(isBlurred && OUT_OF_FOCUS_SIGMA)
-    .jpeg({ quality: 86 })
-    .toBuffer();
+  let scene = drawUnmirroredScene(kind, variant).join("");
+  if (kind.endsWith("_r")) scene = applyTransform(MIRROR, scene);
+  if (isRotated) scene = applyTransform(HALF_TURN, scene);
+  if (isBlurred) scene = applyBlur("defocus", scene);
+  return rasterizeSvg(createSvgDocument(scene));
 }
 
 /** A drawn 900 × 1200 px JPEG for `kind`. Equal arguments share one cached Buffer, so do not modify it. */
