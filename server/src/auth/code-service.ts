@@ -44,9 +44,6 @@ export async function sendSignInCode(
   await rateLimiter.consume("codesPerEmail", email);
 
   const code = generateCode();
-  const expiresAt = addMilliseconds(clock.now(), SIGN_IN_CODE_LIFETIME_MS);
-  await upsertCode(pool, email, hashCode(appSecret, email, code), expiresAt);
-
   try {
     await mailer.send({ to: email, ...composeCodeMail(code) });
   } catch (error) {
@@ -54,10 +51,12 @@ export async function sendSignInCode(
     // Retries during a mail outage must not lock the address out afterwards.
     await rateLimiter.refund("codesPerEmailAndIp", emailAndIp);
     await rateLimiter.refund("codesPerEmail", email);
-    // A refunded code must not be open to guesses.
-    await deleteCode(pool, email);
     throw new ServiceError("mail_unavailable");
   }
+
+  // Stored after sending, so that a failed resend leaves the previous code valid.
+  const expiresAt = addMilliseconds(clock.now(), SIGN_IN_CODE_LIFETIME_MS);
+  await upsertCode(pool, email, hashCode(appSecret, email, code), expiresAt);
 }
 
 /** A refused sign-up, such as `role_required`, rolls back and leaves the code usable. */

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import {
   ENUM_LABELS,
   getSlotHistory,
@@ -6,8 +5,8 @@ import {
   type Media,
   type OrderDetail,
 } from "@solewright/domain";
-import type { MediaStore } from "../media/media-store";
-import { ensureThumbnail } from "../media/thumbnails";
+import type { Context } from "../context";
+import { getThumbnail } from "../media/thumbnails";
 import { html, type Html } from "../web/html";
 
 /** The newest photo of each slot, then the pressure scan, then other follow-up photos. */
@@ -21,26 +20,27 @@ function selectTicketMedia(order: OrderDetail): Media[] {
   ];
 }
 
-async function renderPreview(
-  mediaStore: MediaStore,
-  media: Media,
-): Promise<Html> {
+async function renderPreview(context: Context, media: Media): Promise<Html> {
   if (media.mime === "application/pdf")
     return html`<div class="document">PDF</div>`;
-  const thumbnail = await readFile(
-    await ensureThumbnail(mediaStore, media.storageKey),
-    "base64",
-  );
-  return html`<img alt="" src="data:image/jpeg;base64,${thumbnail}" />`;
+  try {
+    const thumbnail = await getThumbnail(context, media.storageKey);
+    const source = `data:image/jpeg;base64,${thumbnail.toString("base64")}`;
+    return html`<img alt="" src="${source}" />`;
+  } catch (error) {
+    // One unreadable photo must not prevent the ticket from printing.
+    context.logger.error(
+      { err: error, mediaId: media.id },
+      "Ticket photo unreadable",
+    );
+    return html`<div class="document">Unreadable</div>`;
+  }
 }
 
-async function renderFigure(
-  mediaStore: MediaStore,
-  media: Media,
-): Promise<Html> {
+async function renderFigure(context: Context, media: Media): Promise<Html> {
   const { kind, replacesSlot } = media;
   return html`<figure>
-    ${await renderPreview(mediaStore, media)}
+    ${await renderPreview(context, media)}
     <figcaption>
       ${ENUM_LABELS.mediaKind[replacesSlot ?? kind]}
       ${replacesSlot && html`<strong>(retake)</strong>`}
@@ -49,11 +49,11 @@ async function renderFigure(
 }
 
 export async function renderTicketPhotos(
-  mediaStore: MediaStore,
+  context: Context,
   order: OrderDetail,
 ): Promise<Html> {
   const figures = await Promise.all(
-    selectTicketMedia(order).map((media) => renderFigure(mediaStore, media)),
+    selectTicketMedia(order).map((media) => renderFigure(context, media)),
   );
   return html`<section class="card photos">${figures}</section>`;
 }

@@ -104,15 +104,15 @@ function renderFollowUp({
 }
 
 export async function renderTicket(
-  { mediaStore, publicUrl }: Context,
+  context: Context,
   order: OrderDetail,
 ): Promise<string> {
   const { id, number, channel, prescription, concernNotes, followUps } = order;
-  const header = await renderHeader(order, getOrderUrl(publicUrl, id));
+  const header = await renderHeader(order, getOrderUrl(context.publicUrl, id));
   const sections = [
     renderWarning(order),
     renderTicketSummary(order),
-    await renderTicketPhotos(mediaStore, order),
+    await renderTicketPhotos(context, order),
     renderTextCard(
       channel === "clinic" ? "Prescription" : "Notes for the lab",
       prescription,

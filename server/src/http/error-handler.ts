@@ -12,12 +12,16 @@ function getErrorCode(error: Error & { status?: number }): ErrorCode {
   // Express and its middleware set `status` on the errors that they raise.
   const { status = 500 } = error;
   if (status === 413) return "body_too_large";
-  if (status === 404) return "not_found";
-  return status < 500 ? "malformed_request" : "internal";
+  // Their only 404 is a stored file that has gone missing, which is our fault.
+  return status < 500 && status !== 404 ? "malformed_request" : "internal";
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: Error, _request, response, _next) => {
+  return (error: NodeJS.ErrnoException, _request, response, _next) => {
+    const isCancelledDownload =
+      error.code === "ERR_STREAM_PREMATURE_CLOSE" && response.destroyed;
+    if (isCancelledDownload) return;
+
     const refusal =
       error instanceof ServiceError
         ? error

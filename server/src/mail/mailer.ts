@@ -28,7 +28,10 @@ function describeFailure({ code, responseCode, message }: SmtpError): string {
 export function toTransportUrl(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   const { searchParams } = url;
-  if (!searchParams.has("requireTLS") && !searchParams.has("ignoreTLS")) {
+  if (
+    !searchParams.has("requireTLS") &&
+    searchParams.get("ignoreTLS") !== "true"
+  ) {
     searchParams.set(
       isLocalHost(url.hostname) ? "ignoreTLS" : "requireTLS",
       "true",

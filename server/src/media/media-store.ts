@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { createWriteStream } from "node:fs";
 import {
-  access,
   mkdir,
   open,
   readdir,
+  readFile,
   rename,
   rm,
   stat,
@@ -25,7 +25,8 @@ export interface TemporaryFile {
 export interface MediaStore {
   createTemporaryFile(): TemporaryFile;
   getPath(storageKey: string): string;
-  hasFile(storageKey: string): Promise<boolean>;
+  /** Resolves to undefined when there is no such file. */
+  readFile(storageKey: string): Promise<Buffer | undefined>;
   deleteFile(storageKey: string): Promise<void>;
   /** Deletes what killed processes left unfinished before `cutoff`. */
   deleteTemporaryFiles(cutoff: Date): Promise<void>;
@@ -78,11 +79,8 @@ export async function openMediaStore(
   return {
     createTemporaryFile,
     getPath,
-    hasFile: (storageKey) =>
-      access(getPath(storageKey)).then(
-        () => true,
-        () => false,
-      ),
+    readFile: (storageKey) =>
+      readFile(getPath(storageKey)).catch(ignoreMissingFile),
     deleteFile: (storageKey) => rm(getPath(storageKey), { force: true }),
     async deleteTemporaryFiles(cutoff) {
       for (const name of await readdir(temporaryDirectory)) {

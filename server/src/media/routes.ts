@@ -5,7 +5,7 @@ import { parseId, parseOrderId } from "../http/parse-id";
 import { findOrderState, requireOrder } from "../orders/access";
 import { receiveMultipart } from "./multipart";
 import { getMedia, removeMedia } from "./service";
-import { ensureThumbnail } from "./thumbnails";
+import { getThumbnail } from "./thumbnails";
 import { storeUpload } from "./upload-service";
 
 // The media directory may itself be below a dot directory.
@@ -44,16 +44,16 @@ export function createMediaRouter(context: Context): Router {
       parseId(params.mediaId),
     );
     const isImage = mime === "image/jpeg";
-    const path =
-      isImage && query.size === "thumb"
-        ? await ensureThumbnail(mediaStore, storageKey)
-        : mediaStore.getPath(storageKey);
-
     response.set(
       "Content-Disposition",
       `${isImage ? "inline" : "attachment"}; filename="${fileName}"`,
     );
-    response.sendFile(path, SEND_OPTIONS);
+
+    if (isImage && query.size === "thumb") {
+      response.type(mime).send(await getThumbnail(context, storageKey));
+    } else {
+      response.sendFile(mediaStore.getPath(storageKey), SEND_OPTIONS);
+    }
   });
 
   router.delete("/media/:mediaId", async ({ user, params }, response) => {

@@ -1,19 +1,26 @@
 import { pipeline } from "node:stream/promises";
+import type { Context } from "../context";
 import { encodeThumbnail } from "./images";
-import type { MediaStore } from "./media-store";
 import { toThumbnailKey } from "./storage-keys";
 
-/** Makes the thumbnail of a stored JPEG on first use, and returns its path. */
-export async function ensureThumbnail(
-  mediaStore: MediaStore,
+/** Makes the thumbnail of a stored JPEG on first use, and keeps it. */
+export async function getThumbnail(
+  { mediaStore, logger }: Context,
   storageKey: string,
-): Promise<string> {
+): Promise<Buffer> {
   const thumbnailKey = toThumbnailKey(storageKey);
-  if (!(await mediaStore.hasFile(thumbnailKey))) {
-    const { data } = await encodeThumbnail(mediaStore.getPath(storageKey));
-    const file = mediaStore.createTemporaryFile();
+  const stored = await mediaStore.readFile(thumbnailKey);
+  if (stored) return stored;
+
+  const { data } = await encodeThumbnail(mediaStore.getPath(storageKey));
+  const file = mediaStore.createTemporaryFile();
+  try {
     await pipeline([data], file.createWriteStream());
     await file.commit(thumbnailKey);
+  } catch (error) {
+    // Orders stay viewable on a full disk.
+    logger.warn({ err: error }, "Thumbnail not stored");
+    await file.discard();
   }
-  return mediaStore.getPath(thumbnailKey);
+  return data;
 }

@@ -62,14 +62,13 @@ function movePlacedOrder(
   now: Date,
 ): Promise<void> {
   const status = input.to;
-  const shipment = status === "shipped" ? input : undefined;
-  const cancellation = status === "cancelled" ? input : undefined;
+  const shipment = status === "shipped" ? input : order;
   const progress = {
     id: order.id,
     status,
-    carrier: shipment?.carrier || null,
-    trackingNumber: shipment?.trackingNumber || null,
-    cancellationReason: cancellation?.reason || null,
+    carrier: shipment.carrier || null,
+    trackingNumber: shipment.trackingNumber || null,
+    cancellationReason: status === "cancelled" ? input.reason || null : null,
     retakeSlots: getOpenRetakeSlots({ ...order, status }),
   };
   return updateProgress(db, progress, now);

@@ -8,9 +8,22 @@ interface PageContent {
   readonly body: Html;
 }
 
-function embedFont(family: string, packageName: string, weight: number): Html {
+const FONT_FACES = [
+  { family: "Lexend", subset: "latin", weight: 600 },
+  { family: "Source Sans 3", subset: "latin-ext", weight: 400 },
+  { family: "Source Sans 3", subset: "latin-ext", weight: 600 },
+  { family: "Source Sans 3", subset: "latin", weight: 400 },
+  { family: "Source Sans 3", subset: "latin", weight: 600 },
+];
+
+function embedFont({
+  family,
+  subset,
+  weight,
+}: (typeof FONT_FACES)[number]): Html {
+  const fontId = family.toLowerCase().replaceAll(" ", "-");
   const fontPath = createRequire(import.meta.url).resolve(
-    `@fontsource/${packageName}/files/${packageName}-latin-${weight}-normal.woff2`,
+    `@fontsource/${fontId}/files/${fontId}-${subset}-${weight}-normal.woff2`,
   );
   const source = `url(data:font/woff2;base64,${readFileSync(fontPath, "base64")})`;
   return css`
@@ -23,9 +36,7 @@ function embedFont(family: string, packageName: string, weight: number): Html {
 }
 
 const BASE_STYLES = css`
-  ${embedFont("Lexend", "lexend", 600)}
-  ${embedFont("Source Sans 3", "source-sans-3", 400)}
-  ${embedFont("Source Sans 3", "source-sans-3", 600)}
+  ${FONT_FACES.map(embedFont)}
   :root {
     --page: #ecfeff;
     --fill: #e8f1f6;

@@ -1,0 +1,147 @@
+import { execFile, spawn, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+import {
+  createClient,
+  createClinician,
+  generateEmail,
+  type Account,
+} from "./support/accounts";
+import {
+  createDraft,
+  createPatient,
+  createPlacedOrder,
+  getOrder,
+  uploadFile,
+} from "./support/orders";
+import { startPartialUpload } from "./support/partial-upload";
+import { setUpTestServer } from "./support/test-server";
+import { waitUntil } from "./support/wait-until";
+
+// These tests run the built bundles as real processes, beside the in-process server.
+
+const SERVER_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
+
+const server = setUpTestServer();
+let clinician: Account;
+let child: ChildProcess | undefined;
+
+function getEnvironment() {
+  return {
+    ...process.env,
+    DATABASE_URL: server.database.url,
+    SMTP_URL: server.inbox.url,
+    MAIL_FROM: "orders@example.test",
+    MEDIA_DIR: server.mediaDirectory,
+    PUBLIC_URL: "https://orders.example.test",
+    APP_SECRET: "s".repeat(32),
+    TRUST_PROXY: "1",
+    HOST: "127.0.0.1",
+    PORT: "0",
+    TZ: "Pacific/Auckland",
+  };
+}
+
+function runNode(
+  commandArguments: string[],
+  env: NodeJS.ProcessEnv = getEnvironment(),
+) {
+  return promisify(execFile)(process.execPath, commandArguments, {
+    cwd: SERVER_DIRECTORY,
+    env,
+  });
+}
+
+async function startProcess() {
+  const serverProcess = spawn(process.execPath, ["dist/main.js"], {
+    cwd: SERVER_DIRECTORY,
+    env: getEnvironment(),
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  child = serverProcess;
+  let log = "";
+  serverProcess.stdout.on("data", (chunk) => (log += chunk));
+  const waitForLog = (message: string) =>
+    waitUntil(() => log.includes(message));
+
+  await waitForLog("Listening");
+  const [url] = /http:\/\/[\d.:]+/.exec(log)!;
+  return { serverProcess, url, waitForLog, exit: once(serverProcess, "exit") };
+}
+
+beforeAll(async () => {
+  await runNode(["build.js"]);
+  clinician = await createClinician(server);
+});
+
+afterEach(() => {
+  child?.kill("SIGKILL");
+});
+
+test("invalid settings stop the start without a stack trace", async () => {
+  const { code, stderr } = await runNode(["dist/main.js"], {}).catch(
+    (error) => error,
+  );
+
+  expect(code).toBe(1);
+  expect(stderr).toContain("DATABASE_URL is missing");
+  expect(stderr).not.toMatch(/^\s+at /m);
+});
+
+test("the invite command mails a lab invitation", async () => {
+  const email = generateEmail();
+
+  await runNode(["dist/invite.js", email.toUpperCase()]);
+
+  expect(
+    (await server.inbox.waitForMessage(({ to }) => to === email)).text,
+  ).toContain("join the lab");
+});
+
+test("a server in Auckland keeps a date of birth unchanged", async () => {
+  const { url } = await startProcess();
+  const account = {
+    ...clinician,
+    api: createClient(url, clinician.accessToken).set(
+      "X-Forwarded-Proto",
+      "https",
+    ),
+  };
+  const patient = await createPatient(account, { dateOfBirth: "1980-03-01" });
+
+  const order = await createPlacedOrder(account, { patientId: patient.id });
+
+  expect(order.patientDateOfBirth).toBe("1980-03-01");
+  await account.api
+    .get(`/orders/${order.id}/ticket.html`)
+    .expect(/born 1 Mar 1980/);
+});
+
+test("SIGTERM lets an upload in flight finish, then exits with 0", async () => {
+  const { serverProcess, url, waitForLog, exit } = await startProcess();
+  const upload = await startPartialUpload(
+    server,
+    clinician,
+    (await createDraft(clinician)).id,
+    url,
+  );
+
+  serverProcess.kill("SIGTERM");
+  await waitForLog("Stopping");
+
+  expect(await upload.finish()).toBe(201);
+  expect(await exit).toEqual([0, null]);
+});
+
+test("SIGKILL during an upload leaves no row, and the upload can be repeated", async () => {
+  const { serverProcess, url, exit } = await startProcess();
+  const { id } = await createDraft(clinician);
+  const upload = await startPartialUpload(server, clinician, id, url);
+
+  serverProcess.kill("SIGKILL");
+  await exit;
+
+  expect((await getOrder(clinician, id)).media).toEqual([]);
+  await uploadFile(clinician, id, upload.fields).expect(201);
+});

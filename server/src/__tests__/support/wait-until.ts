@@ -1,0 +1,13 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+const POLL_INTERVAL_MS = 20;
+const TIMEOUT_MS = 45_000;
+
+export async function waitUntil(condition: () => unknown) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (!(await condition())) {
+    if (Date.now() > deadline)
+      throw new Error(`Timed out waiting until ${condition}`);
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
