@@ -42,16 +42,22 @@ function hasItems(value: unknown): boolean {
   return Array.isArray(value) && value.length > 0;
 }
 
+const retakeSlotsSchema = createSetSchema(
+  string().oneOf(PHOTO_SLOTS).required(),
+).max(LIMITS.photosPerFollowUp, "tooManyPhotos");
+
+export const retakeRequestSchema = object({
+  retakeSlots: retakeSlotsSchema.min(1, "retakeSlotRequired"),
+  note: noteSchema.required("reasonRequired"),
+});
+
 export const followUpSchema = object({
   id: uuidSchema.required("required"),
   mediaIds: createSetSchema(uuidSchema.required()).max(
     LIMITS.photosPerFollowUp,
     "tooManyPhotos",
   ),
-  retakeSlots: createSetSchema(string().oneOf(PHOTO_SLOTS).required()).max(
-    LIMITS.photosPerFollowUp,
-    "tooManyPhotos",
-  ),
+  retakeSlots: retakeSlotsSchema,
   note: noteSchema.when(
     ["mediaIds", "retakeSlots"],
     ([mediaIds, retakeSlots]: unknown[], schema) => {

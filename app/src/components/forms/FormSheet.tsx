@@ -12,6 +12,7 @@ interface FormSheetProps {
   readonly submission: FormSubmission;
   readonly saveLabel?: string;
   readonly canSaveOffline?: boolean;
+  readonly isDestructive?: boolean;
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
@@ -21,6 +22,7 @@ export function FormSheet({
   submission,
   saveLabel,
   canSaveOffline,
+  isDestructive,
   ...props
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function FormSheet({
             failureMessage={submission.failureMessage}
           />
           <Button
+            variant={isDestructive ? "filledDanger" : "filled"}
             label={saveLabel ?? t("save")}
             disabled={isBlocked}
             isBusy={submission.isSubmitting}
