@@ -3,6 +3,7 @@
  * pixels and has no orientation flag, which iOS would drop in a crop or a pixel read.
  */
 import { PHOTO_LONG_EDGE_PX } from "@solewright/domain";
+import { Platform } from "react-native";
 import {
   Images,
   type Image as Bitmap,
@@ -15,7 +16,7 @@ import {
   type PixelLayout,
   type PixelSize,
 } from "../../core/device";
-import { IDENTITY_TRANSFORM, type ImageTransform } from "./exif-orientation";
+import { IDENTITY_TRANSFORM, type ImageTransform } from "../exif-orientation";
 
 const WHITE = { r: 1, g: 1, b: 1, a: 1 };
 
@@ -57,10 +58,24 @@ function hasSize(bitmap: Bitmap, { width, height }: PixelSize): boolean {
   return bitmap.width === width && bitmap.height === height;
 }
 
-export function resizeBitmap(bitmap: Bitmap, size: PixelSize): Promise<Bitmap> {
-  return hasSize(bitmap, size)
-    ? transformBitmap(bitmap, IDENTITY_TRANSFORM)
-    : bitmap.resizeAsync(size.width, size.height);
+export async function resizeBitmap(
+  bitmap: Bitmap,
+  size: PixelSize,
+): Promise<Bitmap> {
+  if (hasSize(bitmap, size)) return transformBitmap(bitmap, IDENTITY_TRANSFORM);
+
+  // Android scales bilinearly, which skips pixels beyond a factor of 2 and keeps sensor noise.
+  const halfWidth = Math.floor(bitmap.width / 2);
+  const halfHeight = Math.floor(bitmap.height / 2);
+  if (
+    Platform.OS === "android" &&
+    halfWidth > size.width &&
+    halfHeight > size.height
+  ) {
+    const halved = await bitmap.resizeAsync(halfWidth, halfHeight);
+    return disposeAfter(halved, () => resizeBitmap(halved, size));
+  }
+  return bitmap.resizeAsync(size.width, size.height);
 }
 
 export function cropBitmap(

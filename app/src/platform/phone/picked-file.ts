@@ -13,7 +13,7 @@ import {
   IDENTITY_TRANSFORM,
   readUprightTransform,
   type ImageTransform,
-} from "./exif-orientation";
+} from "../exif-orientation";
 import { prepareStorePath, unlinkIfPresent } from "./file-paths";
 import { wrapBitmap } from "./phone-images";
 

@@ -40,9 +40,10 @@ class FakeBitmap {
   }
 
   async resizeAsync(width, height) {
+    const skipsPixels = !isIos() && this.width > 2 * width + 1;
     const resized = this.openPixels(this.flagged).resize(width, height, {
       fit: "fill",
-      kernel: "nearest",
+      kernel: skipsPixels ? "nearest" : "linear",
     });
     return this.findAlias(width, height) ?? renderBitmap(resized);
   }

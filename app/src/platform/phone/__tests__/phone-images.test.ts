@@ -85,6 +85,22 @@ describe.each(PLATFORMS)("images on %s", (platform) => {
     expect(await readQuadrants(stored)).toEqual(expectedQuadrants);
   });
 
+  it("averages fine detail in a small sample", async () => {
+    const stripes = Uint8Array.from(
+      { length: 64 * 64 },
+      (_, index) => (index % 2) * 200,
+    );
+    const raw = { width: 64, height: 64, channels: 1 };
+    const image = await decodePickedBytes(
+      await sharp(stripes, { raw }).png().toBuffer(),
+      "png",
+    );
+
+    const { pixels } = await image.readGrayscale({ width: 8, height: 8 });
+
+    expect(pixels[4]).toBe(100);
+  });
+
   it("keeps a same-size resize usable after its source is disposed", async () => {
     const source = await decodePickedBytes(await createQuadrantJpeg());
     const resized = await source.resize({ width: 48, height: 64 });

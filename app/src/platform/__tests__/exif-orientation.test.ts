@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import sharp from "sharp";
 import { IDENTITY_TRANSFORM, readUprightTransform } from "../exif-orientation";
-import { createQuadrantJpeg } from "./phone-fixtures";
+import { createQuadrantJpeg } from "../phone/__tests__/phone-fixtures";
 
 describe("readUprightTransform", () => {
   it.each([1, 2, 3, 4, 5, 6, 7, 8])(
