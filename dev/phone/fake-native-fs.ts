@@ -116,7 +116,7 @@ async function fetchToFile({
       fakeDisk.putFile(toFile, Buffer.from("partial body"));
       throw error;
     }
-    resumable?.();
+    resumable?.(result);
     return new Promise<never>(() => {});
   });
   await fakeDisk.runOperation(() =>
