@@ -1,9 +1,10 @@
 import { ServiceError } from "@solewright/domain";
 import type { ComponentType } from "react";
 import { create } from "zustand";
+import type { RootNavigatorProps } from "./root-navigator";
 
 interface RootNavigatorModule {
-  readonly RootNavigator?: ComponentType;
+  readonly RootNavigator?: ComponentType<RootNavigatorProps>;
   readonly loadError?: ServiceError;
 }
 

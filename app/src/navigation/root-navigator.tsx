@@ -11,7 +11,7 @@ import {
   PatientHomeScreen,
   RetakeScreen,
 } from "../features/orders";
-import { PatientPageScreen } from "../features/patients";
+import { PatientPageScreen, useOfflinePrefetch } from "../features/patients";
 import { SettingsScreen, TeamScreen } from "../features/settings";
 import { ConsentScreen } from "../features/sign-in";
 import { colors } from "../theme/tokens";
@@ -75,7 +75,19 @@ const SCREENS_BY_HOME_ROUTE = {
   ),
 };
 
-export function RootNavigator(): ReactElement {
+/** A component of its own, because the hook renders once per loaded page. */
+function OfflinePrefetcher(): null {
+  useOfflinePrefetch();
+  return null;
+}
+
+export interface RootNavigatorProps {
+  readonly followsLaunchLink: boolean;
+}
+
+export function RootNavigator({
+  followsLaunchLink,
+}: RootNavigatorProps): ReactElement {
   const { serverUrl } = useAppServices();
   const homeRoute = getHomeRoute(useCurrentUser());
 
@@ -83,8 +95,12 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       theme={NAVIGATION_THEME}
       linking={createLinkOptions(serverUrl, homeRoute)}
+      initialState={
+        followsLaunchLink ? undefined : { routes: [{ name: homeRoute }] }
+      }
       documentTitle={{ enabled: false }}
     >
+      <OfflinePrefetcher />
       <Stack.Navigator
         initialRouteName={homeRoute}
         screenOptions={{ headerShown: false }}

@@ -66,7 +66,7 @@ export function SessionSwitch(): ReactElement {
       return (
         <SessionProvider key={state.session.userId} value={state.session}>
           <QueryClientProvider client={state.session.queryClient}>
-            <RootNavigator />
+            <RootNavigator followsLaunchLink={state.followsLaunchLink} />
           </QueryClientProvider>
         </SessionProvider>
       );

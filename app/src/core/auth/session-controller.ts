@@ -16,7 +16,12 @@ const BROADCAST_TOPIC = "session";
 export type SessionState =
   | { readonly status: "loading" | "signed_out" | "expired" }
   | { readonly status: "failed"; readonly error: unknown }
-  | { readonly status: "signed_in"; readonly session: UserSession };
+  | {
+      readonly status: "signed_in";
+      readonly session: UserSession;
+      /** False after a chosen sign-out, when the launch link is out of date. */
+      readonly followsLaunchLink: boolean;
+    };
 
 export interface SessionController {
   readonly store: StoreApi<SessionState>;
@@ -39,6 +44,8 @@ export function createSessionController(
 ): SessionController {
   const store = createStore<SessionState>(() => ({ status: "loading" }));
   const mutex = new Mutex();
+  let lastUserId: string | undefined;
+  let followsLaunchLink = true;
 
   function getSession(): UserSession | undefined {
     const state = store.getState();
@@ -67,7 +74,8 @@ export function createSessionController(
         storage,
         connectivity,
       });
-      store.setState({ status: "signed_in", session }, true);
+      lastUserId = userId;
+      store.setState({ status: "signed_in", session, followsLaunchLink }, true);
     } catch (error) {
       store.setState({ status: "failed", error }, true);
     }
@@ -90,11 +98,13 @@ export function createSessionController(
   }
 
   async function signOut(): Promise<void> {
-    const session = await closeSession();
+    followsLaunchLink = false;
+    await closeSession();
     try {
       await api.signOut();
       storage.instances.broadcast(BROADCAST_TOPIC);
-      if (session) await storage.files.remove(getUserDirectory(session.userId));
+      // Deleting the account can expire the session before this call.
+      if (lastUserId) await storage.files.remove(getUserDirectory(lastUserId));
     } finally {
       await matchStoredCredentials();
     }
@@ -103,9 +113,10 @@ export function createSessionController(
   /** Unsent work stays on the device until the same user signs in again. */
   async function expireSession(): Promise<void> {
     const session = await closeSession();
+    if (!session) return;
     store.setState({ status: "expired" }, true);
     storage.instances.broadcast(BROADCAST_TOPIC);
-    if (session) await storage.files.remove(getCacheDirectory(session.userId));
+    await storage.files.remove(getCacheDirectory(session.userId));
   }
 
   const restoreSession = (): Promise<void> =>
