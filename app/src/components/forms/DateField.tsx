@@ -9,6 +9,7 @@ import {
   updateDateParts,
   type DatePartName,
 } from "./date-parts";
+import { bindEnterKey } from "./enter-key";
 import { FieldFrame, type FieldTexts } from "./FieldFrame";
 import { TextBox, type TextBoxProps } from "./TextBox";
 
@@ -18,6 +19,8 @@ interface DateFieldProps extends FieldTexts {
   readonly value: string;
   readonly onChange: (value: string) => void;
   readonly onBlur?: () => void;
+  /** Called on Enter in the year. */
+  readonly onSubmitEditing?: () => void;
 }
 
 interface DatePartInputProps extends TextBoxProps {
@@ -53,6 +56,7 @@ export function DateField({
   value,
   onChange,
   onBlur,
+  onSubmitEditing,
   ...texts
 }: DateFieldProps): ReactElement {
   const monthRef = useRef<TextInput>(null);
@@ -62,16 +66,17 @@ export function DateField({
   const parts =
     joinDateParts(typedParts) === value ? typedParts : splitDateParts(value);
 
+  const focusMonth = (): void => monthRef.current?.focus();
+  const focusYear = (): void => yearRef.current?.focus();
+
   function changePart(name: DatePartName, text: string): void {
     const nextParts = updateDateParts(parts, name, text);
     setTypedParts(nextParts);
     onChange(joinDateParts(nextParts));
 
     const isComplete = nextParts[name] !== "" && text.length >= 2;
-    if (isComplete && name === "day" && !nextParts.month)
-      monthRef.current?.focus();
-    if (isComplete && name === "month" && !nextParts.year)
-      yearRef.current?.focus();
+    if (isComplete && name === "day" && !nextParts.month) focusMonth();
+    if (isComplete && name === "month" && !nextParts.year) focusYear();
   }
 
   const shared = { fieldLabel: texts.label, isInvalid: Boolean(texts.error) };
@@ -82,6 +87,7 @@ export function DateField({
           {...shared}
           ref={ref}
           name="day"
+          {...bindEnterKey("next", focusMonth)}
           value={parts.day}
           onChangeText={(text) => changePart("day", text)}
         />
@@ -89,6 +95,7 @@ export function DateField({
           {...shared}
           ref={monthRef}
           name="month"
+          {...bindEnterKey("next", focusYear)}
           value={parts.month}
           onChangeText={(text) => changePart("month", text)}
         />
@@ -99,6 +106,7 @@ export function DateField({
           value={parts.year}
           onChangeText={(text) => changePart("year", text)}
           onBlur={onBlur}
+          onSubmitEditing={onSubmitEditing}
         />
       </Row>
     </FieldFrame>
