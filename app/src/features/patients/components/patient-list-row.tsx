@@ -1,11 +1,13 @@
 import type { PatientFields } from "@solewright/domain";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
+import type { View } from "react-native";
 import { AppText, PersonRow } from "../../../components";
 import { colors } from "../../../theme/tokens";
 import { describeBirthDate } from "../domain/describe-birth-date";
 
 interface PatientListRowProps {
+  readonly ref?: Ref<View>;
   readonly patient: PatientFields;
   readonly isSelected?: boolean;
   /** Replaces the chevron. */

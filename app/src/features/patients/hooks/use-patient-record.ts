@@ -9,14 +9,18 @@ import { useCurrentUser, useSession } from "../../../core/auth/use-session";
 import { refreshPatients } from "../../../core/query/query-client";
 import { usePatientDirectory } from "./use-patient-directory";
 
-/** Starts from the directory's copy, so that every patient's page opens offline. */
+/** Starts from the device's copy, so that every patient is available offline. */
 export function usePatientRecord(patientId: string): UseQueryResult<Patient> {
   const { api } = useSession();
-  const directory = usePatientDirectory();
+  const { data: clinicPatients = [] } = usePatientDirectory();
+  const { data: ownPatient } = useOwnPatient();
   return useQuery({
     queryKey: ["patient", patientId],
     queryFn: () => api.getPatient(patientId),
-    initialData: () => directory.data?.find(({ id }) => id === patientId),
+    initialData: () =>
+      [ownPatient, ...clinicPatients].find(
+        (patient) => patient?.id === patientId,
+      ),
     staleTime: 0,
     meta: { isTransient: true },
   });

@@ -1,0 +1,58 @@
+import type { SentInvitation } from "@solewright/domain";
+import Mail from "lucide-react-native/icons/mail";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  AppText,
+  IconButton,
+  IconTile,
+  layoutStyles,
+  requestConfirmation,
+  Row,
+  showFailure,
+} from "../../../components";
+import { useIsOnline } from "../../../core/connectivity/use-is-online";
+import { formatDayAndMonth } from "../../../core/i18n/date-formats";
+import { useTeamMutation } from "../hooks/use-team";
+
+export function InvitationRow({
+  invitation,
+}: {
+  readonly invitation: SentInvitation;
+}): ReactElement {
+  const { t } = useTranslation("settings");
+  const { id, email, expiresAt } = invitation;
+  const isOnline = useIsOnline();
+  const mutation = useTeamMutation();
+
+  async function withdrawIfConfirmed(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("withdraw.title"),
+      message: t("withdraw.message", { email }),
+      confirmLabel: t("withdraw.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await mutation.mutateAsync((api) => api.withdrawInvitation(id));
+  }
+
+  return (
+    <Row gap="md">
+      <IconTile icon={Mail} tone="neutral" />
+      <View style={layoutStyles.fill}>
+        <AppText variant="bodyStrong">{email}</AppText>
+        <AppText variant="secondary" color="muted">
+          {t("team.expires", { date: formatDayAndMonth(expiresAt) })}
+        </AppText>
+      </View>
+      <IconButton
+        icon={X}
+        label={t("withdraw.action", { email })}
+        disabled={!isOnline || mutation.isPending}
+        onPress={() => void withdrawIfConfirmed().catch(showFailure)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Team } from "@solewright/domain";
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import type { TeamApi } from "../../../core/api/solewright-api";
+import { useSession } from "../../../core/auth/use-session";
+import { refreshQueries } from "../../../core/query/query-client";
+
+const QUERY_KEY = ["team"] as const;
+/** No live event announces that a colleague has joined. */
+const POLL_INTERVAL_MS = 10_000;
+
+export function useTeam(): UseQueryResult<Team> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => api.getTeam(),
+    staleTime: 0,
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+/** Runs the given request, then refetches the team: a refusal usually means that it was out of date. */
+export function useTeamMutation(): UseMutationResult<
+  unknown,
+  Error,
+  (api: TeamApi) => Promise<unknown>
+> {
+  const { api, queryClient } = useSession();
+  return useMutation({
+    mutationFn: (sendRequest) => sendRequest(api),
+    onSettled: () => void refreshQueries(queryClient, QUERY_KEY),
+  });
+}

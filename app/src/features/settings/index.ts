@@ -1,0 +1,2 @@
+export { SettingsScreen } from "./screens/settings-screen";
+export { TeamScreen } from "./screens/team-screen";
