@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useAppServices } from "../core/app-services";
@@ -6,6 +10,7 @@ import { useCurrentUser } from "../core/auth/use-session";
 import type { RootRoutes } from "../core/routes";
 import { ClinicSetupScreen, PrescriptionTextsScreen } from "../features/clinic";
 import { LabOrderScreen, LabQueueScreen } from "../features/lab";
+import { useInterruptedDraft } from "../features/ordering";
 import {
   OrderDetailScreen,
   PatientHomeScreen,
@@ -90,9 +95,13 @@ export function RootNavigator({
 }: RootNavigatorProps): ReactElement {
   const { serverUrl } = useAppServices();
   const homeRoute = getHomeRoute(useCurrentUser());
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const reopenInterruptedDraft = useInterruptedDraft(navigationRef);
 
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={reopenInterruptedDraft}
       theme={NAVIGATION_THEME}
       linking={createLinkOptions(serverUrl, homeRoute)}
       initialState={
