@@ -63,3 +63,4 @@ export * from "./states/QueryContent";
 export * from "./states/SkeletonRows";
 export * from "./states/StateMessage";
 export * from "./states/use-announcement";
+export * from "./states/use-server-action";

@@ -1,4 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import {
   FlatList,
   Platform,
@@ -29,6 +36,7 @@ interface PagedListProps<Item> extends Omit<
 
 /** A virtualized list that loads the next page near its end and shows the query's states. */
 export function PagedList<Item extends { readonly id: string }>({
+  ref,
   query,
   items = query.data,
   renderRow,
@@ -38,6 +46,8 @@ export function PagedList<Item extends { readonly id: string }>({
   ...props
 }: PagedListProps<Item>): ReactElement {
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
+  const listRef = useRef<FlatList<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!, []);
 
   function refreshOnPull(): void {
     setIsPullRefreshing(true);
@@ -52,6 +62,7 @@ export function PagedList<Item extends { readonly id: string }>({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -74,6 +85,12 @@ export function PagedList<Item extends { readonly id: string }>({
         query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null
       }
       onEndReached={() => void loadNextPage()}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({
+          offset: index * averageItemLength,
+          animated: false,
+        })
+      }
       refreshing={isPullRefreshing && !query.isPaused}
       onRefresh={refreshOnPull}
       windowSize={7}
