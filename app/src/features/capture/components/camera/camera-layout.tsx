@@ -1,0 +1,111 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { VIEWFINDER_ASPECT_RATIO } from "../../../../core/device";
+import { colors, radii, space } from "../../../../theme/tokens";
+import { fitInside } from "../../domain/sizing";
+
+/** On a shorter screen the mode switch would shrink the viewfinder, and is only in the help. */
+const MODE_SWITCH_MIN_HEIGHT = 740;
+const PANEL_WIDTH = 360;
+
+interface CameraLayoutProps {
+  readonly hint: ReactNode;
+  readonly strip: ReactNode;
+  readonly modeSwitch: ReactNode;
+  readonly controls: ReactNode;
+  /** Replaces all four of the above. */
+  readonly review: ReactNode;
+  /** Layers of the viewfinder. */
+  readonly children: ReactNode;
+}
+
+/** The controls go below the viewfinder, or beside it on a landscape screen. */
+export function CameraLayout({
+  hint,
+  strip,
+  modeSwitch,
+  controls,
+  review,
+  children,
+}: CameraLayoutProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
+  const isLandscape = width > height;
+  const viewfinderSize = fitInside(
+    { width: VIEWFINDER_ASPECT_RATIO, height: 1 },
+    stageSize,
+  );
+  const stageBasis = isLandscape
+    ? height * VIEWFINDER_ASPECT_RATIO
+    : (width - 2 * space.lg) / VIEWFINDER_ASPECT_RATIO;
+
+  return (
+    <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
+      <View
+        style={[styles.stage, { flexBasis: stageBasis }]}
+        onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
+      >
+        <View testID="viewfinder" style={[styles.viewfinder, viewfinderSize]}>
+          {children}
+        </View>
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+        contentContainerStyle={[
+          styles.panelContent,
+          isLandscape && styles.sidePanelContent,
+        ]}
+      >
+        {review || (
+          <>
+            <View>
+              {hint}
+              {strip}
+            </View>
+            {height - insets.top - insets.bottom >= MODE_SWITCH_MIN_HEIGHT &&
+              modeSwitch}
+            {controls}
+          </>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+  landscapeLayout: { flexDirection: "row", justifyContent: "center" },
+  stage: {
+    alignItems: "center",
+    flexShrink: 1,
+    justifyContent: "center",
+    marginHorizontal: space.lg,
+  },
+  viewfinder: {
+    backgroundColor: colors.fillOnDark,
+    borderRadius: radii.card,
+    overflow: "hidden",
+    position: "absolute",
+  },
+  bottomPanel: { flexGrow: 1, flexShrink: 0, maxHeight: "65%" },
+  sidePanel: { flexGrow: 0, flexShrink: 0, width: PANEL_WIDTH },
+  panelContent: {
+    alignSelf: "center",
+    flexGrow: 1,
+    gap: space.sm,
+    justifyContent: "space-between",
+    maxWidth: 440,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    width: "100%",
+  },
+  sidePanelContent: { gap: space.lg, justifyContent: "center" },
+});

@@ -1,0 +1,88 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Button,
+  layoutStyles,
+  Row,
+  StoredImage,
+  useAnnouncement,
+} from "../../../../components";
+import { colors, space } from "../../../../theme/tokens";
+import { useFocusWhen } from "../../hooks/use-focus-when";
+import type { ShotReview } from "../../store/run-store";
+import { describeDefect } from "../defect-text";
+
+/** Covers the preview, which keeps running so that a retake starts at once. */
+export function ReviewedPhoto({
+  path,
+}: {
+  readonly path: string;
+}): ReactElement {
+  const { t } = useTranslation("capture");
+  return (
+    <StoredImage
+      image={{ path }}
+      label={t("review.photo")}
+      style={[StyleSheet.absoluteFill, styles.photo]}
+    />
+  );
+}
+
+export function ReviewControls({ defect, resolve }: ShotReview): ReactElement {
+  const { t } = useTranslation("capture");
+  const suggestedRef = useFocusWhen(true);
+  const { title, advice } = defect
+    ? describeDefect(defect)
+    : { title: t("review.title"), advice: t("review.advice") };
+  useAnnouncement(title);
+
+  const retake = { label: t("retake"), onPress: () => resolve(false) };
+  const keep = {
+    label: t(defect ? "useAnyway" : "review.keep"),
+    onPress: () => resolve(true),
+  };
+  const [suggested, alternative] = defect ? [retake, keep] : [keep, retake];
+
+  return (
+    <>
+      <View role="alert" style={styles.message}>
+        <Row>
+          {defect && <TriangleAlert size={20} color={colors.warningOnDark} />}
+          <AppText
+            variant="heading"
+            color={defect ? "warningOnDark" : "onDark"}
+            isCentered
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </Row>
+        <AppText color="onDark" isCentered>
+          {advice}
+        </AppText>
+      </View>
+      <Row wraps gap="md">
+        <Button
+          {...alternative}
+          variant="outlinedOnDark"
+          style={layoutStyles.grow}
+        />
+        <Button
+          {...suggested}
+          ref={suggestedRef}
+          variant="filledOnDark"
+          style={layoutStyles.grow}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { backgroundColor: colors.darkPage },
+  message: { alignItems: "center", gap: space.xs, paddingVertical: space.lg },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,83 @@
+import { GUIDED_SLOTS, OPTIONAL_SLOTS } from "@solewright/domain";
+import Images from "lucide-react-native/icons/images";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { AppText, Button, Row } from "../../../../components";
+import { useSession } from "../../../../core/auth/use-session";
+import { useFilledKinds } from "../../../../core/drafts";
+import { metrics, space } from "../../../../theme/tokens";
+import {
+  useDraftPhotos,
+  type DraftPhotosProps,
+} from "../../hooks/use-draft-photos";
+import { DropTarget } from "../drop-target";
+import { PreparationTips } from "../preparation-tips";
+import { DraftPhotoViewer } from "./draft-photo-viewer";
+import { GuidedSlotsCard } from "./guided-slots-card";
+import { OptionalSlotCard } from "./optional-slot-card";
+import { PhotoNotices } from "./photo-notices";
+
+/** The body of the Photos step. */
+export function PhotoGrid(props: DraftPhotosProps): ReactElement {
+  const { t } = useTranslation("capture");
+  const photos = useDraftPhotos(props);
+  const filledKinds = useFilledKinds(props.draftId);
+  const { hasSeenCameraHelp } = useStore(useSession().preferencesStore);
+
+  const emptyGuidedSlots = GUIDED_SLOTS.filter(
+    (slot) => !filledKinds.includes(slot),
+  );
+  const emptyOptionalSlots = OPTIONAL_SLOTS.filter(
+    (slot) => !filledKinds.includes(slot),
+  );
+  const targetSlots =
+    emptyGuidedSlots.length > 0 ? emptyGuidedSlots : emptyOptionalSlots;
+
+  return (
+    <>
+      <DropTarget onDrop={(files) => void photos.fillSlots(targetSlots, files)}>
+        <View style={styles.content}>
+          {!hasSeenCameraHelp && filledKinds.length === 0 && (
+            <PreparationTips />
+          )}
+          <PhotoNotices photos={photos} />
+          <GuidedSlotsCard photos={photos} />
+          <Row wraps style={styles.optionalSlots}>
+            {OPTIONAL_SLOTS.map((slot) => (
+              <OptionalSlotCard key={slot} slot={slot} photos={photos} />
+            ))}
+          </Row>
+          {targetSlots.length > 0 && (
+            <Button
+              variant="outlined"
+              isCompact
+              icon={Images}
+              label={t("chooseFromGallery")}
+              onPress={() => void photos.fillFromGallery(targetSlots)}
+            />
+          )}
+          {targetSlots.length > 1 && (
+            <AppText variant="secondary" color="muted" isCentered>
+              {t("grid.galleryHint")}
+            </AppText>
+          )}
+        </View>
+      </DropTarget>
+      {photos.viewedSlot && (
+        <DraftPhotoViewer photos={photos} initialSlot={photos.viewedSlot} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: "center",
+    gap: space.md,
+    maxWidth: metrics.dialogWidth,
+    width: "100%",
+  },
+  optionalSlots: { alignItems: "stretch", gap: 10 },
+});

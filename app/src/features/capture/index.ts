@@ -1,0 +1,10 @@
+export { CameraRun } from "./components/camera/camera-run";
+export { DraftCamera } from "./components/camera/draft-camera";
+export { SlotDrawing } from "./components/drawings/slot-drawing";
+export { PhotoGrid } from "./components/photos/photo-grid";
+export { PhotoStrip } from "./components/photos/photo-strip";
+export { PressureScanPicker } from "./components/scan/pressure-scan-picker";
+export { PhotoViewer } from "./components/viewer/photo-viewer";
+export type { ViewerPhoto } from "./components/viewer/zoomable-photo";
+export type { PhotoReservation } from "./domain/photo-preparation";
+export { usePhotoImport } from "./hooks/use-photo-import";
