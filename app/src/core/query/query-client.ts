@@ -1,15 +1,9 @@
-import { ServiceError } from "@solewright/domain";
 import { QueryClient } from "@tanstack/react-query";
+import { isRefusal } from "../sync/failures";
 import type { AppQueryKey } from "./query-keys";
 
 const STALE_TIME_MS = 10_000;
 const CACHE_TIME_MS = 7 * 24 * 60 * 60 * 1000;
-
-function isRefusal(error: Error): boolean {
-  return (
-    error instanceof ServiceError && error.status >= 400 && error.status < 500
-  );
-}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
