@@ -42,7 +42,7 @@ const LEESIDE_FOOT_CLINIC: ClinicInput = {
   },
 };
 
-const LAB_PROFILE: LabProfile = {
+export const LAB_PROFILE: LabProfile = {
   name: "Corrib Orthotic Lab",
   contact: "orders@corriblab.example",
   note: "Insoles 150 EUR, sandals 190 EUR and custom shoes 540 EUR a pair, delivery included. Insoles and sandals ship within 7 working days, shoes within 4 weeks.",

@@ -86,11 +86,9 @@ function drawSkin(anatomy: FootAnatomy, skin: SkinTone): string {
       drawStroke(anatomy.toeGaps, skin.shadow, 3.5, 0.45),
       drawStroke(anatomy.outline, skin.shadow, 2.5, 0.45),
     ),
-    applyBlur(
-      "fine",
-      drawStroke(anatomy.toeGaps, skin.shadow, 1.1, 0.75),
-      drawStroke(anatomy.creases, skin.shadow, 0.6, 0.34),
-    ),
+    drawStroke(anatomy.toeGaps, skin.shadow, 0.9, 0.55),
+    drawStroke(anatomy.creases, skin.shadow, 1.5, 0.08),
+    drawStroke(anatomy.creases, skin.shadow, 0.5, 0.14),
     drawPores(skin),
     ...anatomy.nails.map((nail) => applyTransform(nail, drawNail(skin))),
   );
@@ -102,7 +100,10 @@ export function drawGroundShadow({
 }: Pick<FootAnatomy, "castShadow" | "contactLine">): string {
   return (
     applyBlur("broad", drawShape(castShadow, "#1a1008", 0.4)) +
-    applyBlur("medium", drawStroke(contactLine, "#1a1008", 5, 0.6))
+    // Stacked strokes render much faster than another blur filter.
+    drawRepeated(12, (index) =>
+      drawStroke(contactLine, "#1a1008", index + 1, 0.055),
+    )
   );
 }
 

@@ -9,7 +9,7 @@ import { Semaphore } from "async-mutex";
 
 const CACHE_DIRECTORY = path.resolve(".cache/sample-photos");
 
-const CONVERSION_SCRIPT = `process.stdin.pipe(require("sharp")()).jpeg({ quality: 86 }).toFile(process.argv[1])`;
+const CONVERSION_SCRIPT = `process.stdin.pipe(require("sharp")()).jpeg({ quality: 98 }).toFile(process.argv[1])`;
 
 const conversionLimit = new Semaphore(availableParallelism());
 

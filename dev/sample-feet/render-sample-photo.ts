@@ -1,4 +1,5 @@
 import { DRAFT_MEDIA_KINDS, type DraftMediaKind } from "@solewright/domain";
+import sharp from "sharp";
 import type { SamplePhotoOptions } from "../dev-server-address";
 import { drawFoot } from "./foot";
 import { MEDIAL_VIEW, POSTERIOR_VIEW, TOP_VIEW } from "./foot-anatomy";
@@ -8,15 +9,13 @@ import { rasterizeSvg } from "./rasterize-svg";
 import { drawFloor, drawLighting, drawPaperSheet, drawRoom } from "./rooms";
 import { drawShoe } from "./shoe";
 import {
-  applyBlur,
   applyTransform,
   createSvgDocument,
-  SCENE_HEIGHT,
   SCENE_WIDTH,
 } from "./svg-primitives";
 
 const MIRROR = `translate(${SCENE_WIDTH}) scale(-1 1)`;
-const HALF_TURN = `rotate(180 ${SCENE_WIDTH / 2} ${SCENE_HEIGHT / 2})`;
+const OUT_OF_FOCUS_SIGMA = 14;
 
 const photosByKey = new Map<string, Promise<Buffer>>();
 
@@ -63,15 +62,19 @@ function drawUnmirroredScene(kind: DraftMediaKind, variant: number): string[] {
   }
 }
 
-function renderJpeg(
+async function renderJpeg(
   kind: DraftMediaKind,
   { variant, isRotated, isBlurred }: Required<SamplePhotoOptions>,
 ): Promise<Buffer> {
-  let scene = drawUnmirroredScene(kind, variant).join("");
-  if (kind.endsWith("_r")) scene = applyTransform(MIRROR, scene);
-  if (isRotated) scene = applyTransform(HALF_TURN, scene);
-  if (isBlurred) scene = applyBlur("defocus", scene);
-  return rasterizeSvg(createSvgDocument(scene));
+  const layers = drawUnmirroredScene(kind, variant);
+  const scene = kind.endsWith("_r")
+    ? applyTransform(MIRROR, ...layers)
+    : layers.join("");
+  return sharp(await rasterizeSvg(createSvgDocument(scene)))
+    .rotate(isRotated ? 180 : 0)
+    .blur(isBlurred && OUT_OF_FOCUS_SIGMA)
+    .jpeg({ quality: 86 })
+    .toBuffer();
 }
 
 /** A drawn 900 × 1200 px JPEG for `kind`. Equal arguments share one cached Buffer, so do not modify it. */

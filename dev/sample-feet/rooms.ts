@@ -84,8 +84,8 @@ export function drawRoom(room: Room, seed: number): string {
     ),
     `<linearGradient id="depth" x2="0" y2="1"><stop stop-opacity=".28"/><stop offset="1" stop-opacity="0"/></linearGradient>`,
     drawShape(`M0 ${HORIZON_Y}h300v60H0Z`, "url(#depth)"),
-    drawShape(`M-20 -20h340V${HORIZON_Y}H-20Z`, room.wall),
-    drawShape(`M-20 ${skirtingTop}h340V${HORIZON_Y}H-20Z`, "#f3f2ee"),
+    drawShape(`M0 0h300V${HORIZON_Y}H0Z`, room.wall),
+    drawShape(`M0 ${skirtingTop}h300V${HORIZON_Y}H0Z`, "#f3f2ee"),
     drawStroke(`M0 ${skirtingTop}h300m0 8H0`, "#000", 1.2, 0.13),
     drawStroke(`M0 ${HORIZON_Y}h300`, "#000", 1.4, 0.35),
   ].join("");

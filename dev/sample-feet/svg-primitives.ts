@@ -2,7 +2,7 @@
 export const SCENE_WIDTH = 300;
 export const SCENE_HEIGHT = 400;
 
-const BLUR_DEVIATIONS = { fine: 0.45, medium: 2, defocus: 4, broad: 6.5 };
+const BLUR_DEVIATIONS = { medium: 2, broad: 6.5 };
 
 export function drawStroke(
   path: string,
@@ -61,7 +61,7 @@ export function createRandom(seed: number): () => number {
 export function createSvgDocument(content: string): string {
   const filters = Object.entries(BLUR_DEVIATIONS).map(
     ([id, deviation]) =>
-      `<filter id="${id}" x="-20%" y="-60%" width="140%" height="220%" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviation}"/></filter>`,
+      `<filter id="${id}" x="-15%" y="-30%" width="130%" height="160%" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviation}"/></filter>`,
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}" width="900" height="1200" stroke-linecap="round" stroke-linejoin="round">${filters.join("")}${content}</svg>`;
 }

@@ -1,7 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { GUIDED_SLOTS } from "@solewright/domain";
 import sharp from "sharp";
 import { WebSocket } from "ws";
@@ -14,7 +11,7 @@ import {
 import { createAdjustableClock } from "../../../backends/adjustable-clock";
 import { createMemoryDriver } from "../../../backends/memory-driver";
 import { startServerDriver } from "../../../backends/server-driver";
-import { createTemporaryDatabase } from "../../../database";
+import { createTemporaryStorage } from "../../../runner/__tests__/temporary-storage";
 import { createMemoryBackend } from "../../memory-backend";
 
 // Node 20 has no global WebSocket.
@@ -52,19 +49,17 @@ async function startMemoryBackend(clock) {
 }
 
 async function startRealServer(clock) {
-  const database = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "solewright-"));
+  const storage = await createTemporaryStorage();
   const driver = await startServerDriver({
-    databaseUrl: database.url,
-    mediaDirectory,
+    databaseUrl: await storage.ensureDatabase(),
+    mediaDirectory: storage.mediaDirectory,
     clock,
   });
   return {
     ...driver,
     async close() {
       await driver.close();
-      await database.drop();
-      await rm(mediaDirectory, { recursive: true });
+      await storage.remove();
     },
   };
 }
