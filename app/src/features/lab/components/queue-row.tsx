@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PersonRow } from "../../../components";
+import {
+  formatElapsedTime,
+  joinParts,
+  OrderStatusLine,
+  type OrderRowProps,
+} from "../../orders";
+import { useCurrentMinute } from "../hooks/use-current-minute";
+
+export const QueueRow = memo(function QueueRow({
+  order,
+  onOpen,
+  ...props
+}: OrderRowProps): ReactElement {
+  const { t } = useTranslation("lab");
+  const now = useCurrentMinute();
+  return (
+    <PersonRow
+      {...props}
+      name={order.patientName}
+      caption={formatElapsedTime(order.submittedAt ?? order.createdAt, now)}
+      onPress={() => onOpen(order.id)}
+    >
+      <OrderStatusLine
+        order={order}
+        text={joinParts([order.number, order.clinicName ?? t("direct")])}
+        shortText={order.number ?? ""}
+      />
+    </PersonRow>
+  );
+});

@@ -1,0 +1,1 @@
+export { LabOrderScreen, LabQueueScreen } from "./screens/lab-queue-screen";

@@ -1,0 +1,120 @@
+import { formatAddressLines, type OrderDetail } from "@solewright/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card, LabeledValue } from "../../../../components";
+import { useCurrentUser } from "../../../../core/auth/use-session";
+import {
+  formatCalendarDate,
+  formatDayAndMonth,
+} from "../../../../core/i18n/date-formats";
+import { space } from "../../../../theme/tokens";
+import {
+  formatConcerns,
+  formatMediaKind,
+  formatProducts,
+  formatShoe,
+} from "../../domain/order-formats";
+
+interface FieldCardProps {
+  readonly order: OrderDetail;
+}
+
+export function FactsCard({
+  order,
+  title,
+}: FieldCardProps & { readonly title?: string }): ReactElement {
+  const { t } = useTranslation("orders");
+  const { weightKg, neededBy, patientDateOfBirth } = order;
+  const facts = [
+    { label: t("detail.products"), value: formatProducts(order.products) },
+    { label: t("detail.shoe"), value: formatShoe(order) },
+    { label: t("detail.concerns"), value: formatConcerns(order.concerns) },
+    {
+      label: t("detail.weight"),
+      value: weightKg !== null && t("format.weight", { weightKg }),
+    },
+    {
+      label: t("detail.neededBy"),
+      value: neededBy && formatDayAndMonth(neededBy),
+    },
+    {
+      label: t("detail.dateOfBirth"),
+      value: patientDateOfBirth && formatCalendarDate(patientDateOfBirth),
+    },
+    { label: t("detail.reference"), value: order.reference },
+    {
+      label: formatMediaKind("pressure_scan"),
+      value: order.pressureScanId === null && t("detail.scanSkipped"),
+    },
+    { label: t("detail.concernNotes"), value: order.concernNotes },
+  ];
+
+  return (
+    <Card role="region" aria-label={t("detail.details")} title={title}>
+      <View style={styles.facts}>
+        {facts.map(({ label, value }) =>
+          value ? (
+            <LabeledValue
+              key={label}
+              label={label}
+              value={value}
+              style={styles.fact}
+            />
+          ) : null,
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function PrescriptionCard({
+  order,
+}: FieldCardProps): ReactElement | null {
+  const { t } = useTranslation("orders");
+  if (order.prescription === "") return null;
+  return (
+    <Card
+      title={
+        order.channel === "direct"
+          ? t("detail.labNotes")
+          : t("detail.prescription")
+      }
+      style={styles.textCard}
+    >
+      <AppText selectable>{order.prescription}</AppText>
+    </Card>
+  );
+}
+
+export function ShippingCard({ order }: FieldCardProps): ReactElement | null {
+  const { t } = useTranslation("orders");
+  const patientTitle =
+    useCurrentUser().role === "patient"
+      ? t("detail.shipsToYou")
+      : t("detail.shipsToPatient");
+  if (!order.shipAddress) return null;
+  return (
+    <Card
+      title={
+        order.shipTo === "clinic" ? t("detail.shipsToClinic") : patientTitle
+      }
+      style={styles.textCard}
+    >
+      <AppText selectable>
+        {formatAddressLines(order.shipAddress).join(", ")}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    columnGap: space.xl + space.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: space.md,
+  },
+  fact: { maxWidth: "100%" },
+  textCard: { gap: space.xs },
+});

@@ -1,0 +1,54 @@
+import type { OrderDetail } from "@solewright/domain";
+import type { ReactElement } from "react";
+import { Button, useIsWide } from "../../../../components";
+import { useCurrentUser } from "../../../../core/auth/use-session";
+import type { OrderActions } from "../../domain/order-action";
+import { ActionToolbar } from "./action-buttons";
+import { OrderHeading } from "./order-heading";
+import { LabSections, OrdererSections } from "./order-sections";
+import { DamagedOutboxNotices } from "./outbox-status";
+import { ScaledWidthView } from "./scaled-width-view";
+
+interface OrderContentProps {
+  readonly order: OrderDetail;
+  readonly actions: OrderActions;
+  readonly hasTopBar: boolean;
+  readonly hasMenu: boolean;
+}
+
+export function OrderContent({
+  order,
+  actions,
+  hasTopBar,
+  hasMenu,
+}: OrderContentProps): ReactElement {
+  const isWide = useIsWide();
+  const Sections =
+    useCurrentUser().role === "manufacturer" ? LabSections : OrdererSections;
+  const { secondary, cancellation } = actions;
+
+  return (
+    <ScaledWidthView>
+      {(scaledWidth) => (
+        <>
+          <OrderHeading
+            order={order}
+            showsNumber={!hasTopBar}
+            toolbar={isWide ? <ActionToolbar actions={actions} /> : undefined}
+          />
+          <DamagedOutboxNotices orderId={order.id} />
+          <Sections order={order} scaledWidth={scaledWidth}>
+            {!hasMenu &&
+              !isWide &&
+              secondary.map((action) => (
+                <Button {...action} key={action.label} variant="outlined" />
+              ))}
+            {!hasMenu && cancellation && (
+              <Button {...cancellation} variant="danger" isCompact={isWide} />
+            )}
+          </Sections>
+        </>
+      )}
+    </ScaledWidthView>
+  );
+}

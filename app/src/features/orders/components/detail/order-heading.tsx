@@ -1,0 +1,69 @@
+import type { OrderDetail } from "@solewright/domain";
+import House from "lucide-react-native/icons/house";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText, Pill, Row } from "../../../../components";
+import { useCurrentUser } from "../../../../core/auth/use-session";
+import { space } from "../../../../theme/tokens";
+import {
+  formatProducts,
+  formatShoeSize,
+  joinParts,
+} from "../../domain/order-formats";
+import { OrderStatusPill } from "../status-pill";
+
+interface OrderHeadingProps {
+  readonly order: OrderDetail;
+  /** False where a top bar already shows it. */
+  readonly showsNumber: boolean;
+  /** Takes the place of the status pill. */
+  readonly toolbar?: ReactElement;
+}
+
+export function OrderHeading({
+  order,
+  showsNumber,
+  toolbar,
+}: OrderHeadingProps): ReactElement {
+  const { t } = useTranslation("orders");
+  const isLab = useCurrentUser().role === "manufacturer";
+  const isDirect = order.channel === "direct";
+  const origin = isDirect ? [] : [order.clinicName, order.createdByName];
+  const summary = [formatProducts(order.products), formatShoeSize(order)];
+  const caption = joinParts([
+    showsNumber && order.number,
+    ...(isLab ? origin : summary),
+  ]);
+
+  return (
+    <Row wraps isSpread>
+      <View style={styles.titles}>
+        <AppText variant="title" headingLevel={2} selectable>
+          {order.patientName}
+        </AppText>
+        <Row wraps style={styles.captionRow}>
+          {caption !== "" && (
+            <AppText
+              variant="secondary"
+              color="muted"
+              selectable
+              style={styles.titles}
+            >
+              {caption}
+            </AppText>
+          )}
+          {isLab && isDirect && (
+            <Pill tone="neutral" icon={House} label={t("format.directOrder")} />
+          )}
+        </Row>
+      </View>
+      {toolbar ?? <OrderStatusPill status={order.status} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { maxWidth: "100%" },
+  captionRow: { rowGap: space.xs },
+});

@@ -1,0 +1,120 @@
+import type { OrderDetail } from "@solewright/domain";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, layoutStyles } from "../../../../components";
+import { space } from "../../../../theme/tokens";
+import { useActivityActions } from "../../hooks/use-activity-actions";
+import { LabProfileCard } from "../lab-profile-card";
+import { FactsCard, PrescriptionCard, ShippingCard } from "./field-cards";
+import { FollowUpsSection } from "./follow-ups-section";
+import { PaymentsSection } from "./payments-section";
+import { PhotosCard } from "./photos-card";
+import { RetakeNotice } from "./retake-notice";
+import { PressureScanCard } from "./scan-card";
+import { TimelineCard } from "./timeline-card";
+
+const MIN_WIDTH_FOR_TWO_COLUMNS = 700;
+
+interface SectionsProps {
+  readonly order: OrderDetail;
+  readonly scaledWidth: number;
+  /** Closes the last column. */
+  readonly children: ReactNode;
+}
+
+interface ColumnsProps {
+  readonly scaledWidth: number;
+  readonly first: ReactNode;
+  readonly second: ReactNode;
+}
+
+function Columns({ scaledWidth, first, second }: ColumnsProps): ReactElement {
+  const isSideBySide = scaledWidth >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const columnStyle = [styles.stack, isSideBySide && layoutStyles.fill];
+  return (
+    <View style={[styles.stack, isSideBySide && styles.sideBySide]}>
+      <View style={columnStyle}>{first}</View>
+      <View style={columnStyle}>{second}</View>
+    </View>
+  );
+}
+
+/** For a clinician or patient: where the order stands comes first. */
+export function OrdererSections({
+  order,
+  scaledWidth,
+  children,
+}: SectionsProps): ReactElement {
+  const { t } = useTranslation("orders");
+  const columnWidth =
+    scaledWidth >= MIN_WIDTH_FOR_TWO_COLUMNS ? scaledWidth / 2 : scaledWidth;
+  return (
+    <>
+      <RetakeNotice order={order} />
+      <Columns
+        scaledWidth={scaledWidth}
+        first={
+          <>
+            <TimelineCard order={order} scaledWidth={columnWidth} />
+            <PhotosCard order={order} scaledWidth={columnWidth} />
+            <PressureScanCard order={order} />
+            <PaymentsSection order={order} />
+          </>
+        }
+        second={
+          <>
+            <FollowUpsSection order={order} />
+            <PrescriptionCard order={order} />
+            <FactsCard order={order} title={t("detail.details")} />
+            <ShippingCard order={order} />
+            <LabProfileCard />
+            {children}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+/** For the lab: what to make comes first. */
+export function LabSections({
+  order,
+  scaledWidth,
+  children,
+}: SectionsProps): ReactElement {
+  const { recordPayment, addFollowUp } = useActivityActions(order.id);
+  return (
+    <>
+      <FactsCard order={order} />
+      <PhotosCard order={order} scaledWidth={scaledWidth} />
+      <Columns
+        scaledWidth={scaledWidth}
+        first={
+          <>
+            <PrescriptionCard order={order} />
+            <PressureScanCard order={order} />
+            <ShippingCard order={order} />
+            <PaymentsSection order={order}>
+              <Button {...recordPayment} variant="outlined" isCompact />
+            </PaymentsSection>
+          </>
+        }
+        second={
+          <>
+            <TimelineCard order={order} scaledWidth={scaledWidth} />
+            <FollowUpsSection order={order}>
+              <Button {...addFollowUp} variant="outlined" isCompact />
+            </FollowUpsSection>
+            {children}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  sideBySide: { flexDirection: "row" },
+});

@@ -1,0 +1,79 @@
+import type { OrderDetail } from "@solewright/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card } from "../../../../components";
+import { useCurrentUser } from "../../../../core/auth/use-session";
+import { space } from "../../../../theme/tokens";
+import { getPhotoState, listSlotPhotos } from "../../domain/order-photos";
+import { useMediaExport } from "../../hooks/use-media-export";
+import { usePhotoViewer } from "./order-photo-viewer";
+import { OrderPhotoTile } from "./photo-tile";
+
+/** Even counts keep the left and right photo of each view side by side. */
+const COLUMN_COUNTS = [6, 4];
+const MIN_COLUMN_COUNT = 2;
+const MIN_CELL_WIDTHS = { plain: 80, withDownload: 125 };
+
+interface PhotosCardProps {
+  readonly order: OrderDetail;
+  readonly scaledWidth: number;
+}
+
+export function PhotosCard({
+  order,
+  scaledWidth,
+}: PhotosCardProps): ReactElement {
+  const { t } = useTranslation("orders");
+  const isLab = useCurrentUser().role === "manufacturer";
+  const openPhoto = usePhotoViewer(order.id);
+  const exportMedia = useMediaExport(order);
+  const minCellWidth = isLab
+    ? MIN_CELL_WIDTHS.withDownload
+    : MIN_CELL_WIDTHS.plain;
+  const columnCount =
+    COLUMN_COUNTS.find((count) => count * minCellWidth <= scaledWidth) ??
+    MIN_COLUMN_COUNT;
+
+  return (
+    <Card
+      role="region"
+      aria-label={t("detail.photos")}
+      title={isLab ? undefined : t("detail.photos")}
+      style={isLab && styles.labCard}
+    >
+      <View style={styles.grid}>
+        {listSlotPhotos(order).map((media) => (
+          // Rounded down, because Yoga wraps a row whose rounded widths exceed 100%.
+          <View
+            key={media.id}
+            style={[
+              styles.cell,
+              { width: `${Math.floor(1000 / columnCount - 1) / 10}%` },
+            ]}
+          >
+            <OrderPhotoTile
+              media={media}
+              state={getPhotoState(order, media)}
+              onOpen={() => openPhoto(media.id)}
+              onDownload={
+                isLab ? () => exportMedia(media, "saveFile") : undefined
+              }
+            />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  labCard: { paddingBottom: space.xs },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginHorizontal: -space.xs,
+    rowGap: space.sm,
+  },
+  cell: { paddingHorizontal: space.xs },
+});

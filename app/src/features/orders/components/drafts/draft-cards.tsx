@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { TextButton } from "../../../../components";
+import type { Draft } from "../../../../core/drafts";
+import { DamagedDraftCard } from "./damaged-draft-card";
+import { DraftCard } from "./draft-card";
+
+/** More would push the placed orders off a phone's screen. */
+const COLLAPSED_DRAFT_COUNT = 2;
+
+interface DraftCardsProps {
+  readonly drafts: readonly Draft[];
+  readonly damagedIds: readonly string[];
+}
+
+export function DraftCards({
+  drafts,
+  damagedIds,
+}: DraftCardsProps): ReactElement {
+  const { t } = useTranslation("orders");
+  const [isExpanded, setIsExpanded] = useState(false);
+  const extraCount = drafts.length - COLLAPSED_DRAFT_COUNT;
+  const visibleDrafts = isExpanded
+    ? drafts
+    : drafts.slice(0, COLLAPSED_DRAFT_COUNT);
+
+  return (
+    <>
+      {damagedIds.map((draftId) => (
+        <DamagedDraftCard key={draftId} draftId={draftId} />
+      ))}
+      {visibleDrafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+      {extraCount > 0 && (
+        <TextButton
+          label={
+            isExpanded
+              ? t("draft.showFewer")
+              : t("draft.showMore", { count: extraCount })
+          }
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+}

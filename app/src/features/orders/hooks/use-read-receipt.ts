@@ -1,0 +1,61 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { OrderDetail } from "@solewright/domain";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useState, useSyncExternalStore } from "react";
+import { useServerAction } from "../../../components";
+import { useSession } from "../../../core/auth/use-session";
+import type { UserSession } from "../../../core/auth/user-session";
+import { refreshOrder } from "../../../core/query/query-client";
+import { getOrderQueryOptions } from "./order-queries";
+
+async function markFollowUpsRead(
+  { api, queryClient }: UserSession,
+  order: OrderDetail,
+): Promise<void> {
+  if (!order.hasUnreadFollowUp) return;
+  await api.markFollowUpsRead(
+    order.id,
+    order.followUps.map(({ id }) => id),
+  );
+  await refreshOrder(queryClient, order.id);
+}
+
+function subscribeToAppFocus(listener: () => void): () => void {
+  return focusManager.subscribe(listener);
+}
+
+/**
+ * Marks the order's follow-ups as read when it is opened. One that arrives later
+ * stays unread, because nobody may be at the screen: the returned function marks it.
+ */
+export function useReadReceipt(order: OrderDetail): (() => void) | undefined {
+  const session = useSession();
+  const { runTask } = useServerAction();
+  const isAppActive = useSyncExternalStore(subscribeToAppFocus, () =>
+    focusManager.isFocused(),
+  );
+  const isVisible = useIsFocused() && isAppActive;
+  const [wasOpened, setWasOpened] = useState(false);
+  const orderId = order.id;
+
+  useEffect(() => {
+    if (!isVisible || wasOpened) return;
+    let isCurrent = true;
+    // The cached order can predate the unread follow-up.
+    void session.queryClient
+      .fetchQuery(getOrderQueryOptions(session.api, orderId))
+      .then((currentOrder) =>
+        isCurrent ? markFollowUpsRead(session, currentOrder) : undefined,
+      )
+      .catch((error) =>
+        console.warn("Could not mark follow-ups as read", error),
+      )
+      .then(() => setWasOpened(isCurrent));
+    return () => {
+      isCurrent = false;
+    };
+  }, [session, orderId, isVisible, wasOpened]);
+
+  if (!wasOpened || !order.hasUnreadFollowUp) return undefined;
+  return () => runTask(() => markFollowUpsRead(session, order));
+}

@@ -1,0 +1,99 @@
+import { PLACED_STATUSES } from "@solewright/domain";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  Button,
+  ProductDrawing,
+  StateMessage,
+  TitleBar,
+} from "../../../components";
+import { useDamagedDraftIds, useDrafts } from "../../../core/drafts";
+import { useRootNavigation } from "../../../core/routes";
+import { space } from "../../../theme/tokens";
+import { useClinic } from "../../clinic";
+import { OrdererOrderView } from "../components/detail/orderer-order-view";
+import { DraftCards } from "../components/drafts/draft-cards";
+import { EmptySearchMessage } from "../components/list/empty-search-message";
+import { OrderBrowser } from "../components/list/order-browser";
+import { ClinicOrderRow } from "../components/list/order-row";
+import { OrderSearchControls } from "../components/list/order-search-controls";
+import { SelectableOrderList } from "../components/list/selectable-order-list";
+import { searchDrafts } from "../domain/order-filters";
+import { useOrderSearch } from "../hooks/use-order-search";
+
+const FILTER_NAMES = ["all", "unread", ...PLACED_STATUSES] as const;
+
+function NoOrdersMessage(): ReactElement {
+  const { t } = useTranslation(["orders", "common"]);
+  const navigation = useRootNavigation();
+  return (
+    <StateMessage
+      illustration={<ProductDrawing product="insole" size={88} />}
+      title={t("empty.title")}
+      message={t("empty.message")}
+    >
+      <Button
+        icon={Plus}
+        label={t("common:tabs.newOrder")}
+        onPress={() => navigation.navigate("Wizard", { screen: "NewOrder" })}
+      />
+    </StateMessage>
+  );
+}
+
+export function OrdersScreen(): ReactElement {
+  const { t } = useTranslation("orders");
+  const navigation = useRootNavigation();
+  const { data: clinic } = useClinic();
+  const search = useOrderSearch("all");
+  const drafts = searchDrafts(useDrafts(), search.text);
+  const damagedIds = useDamagedDraftIds();
+  const isUnfiltered = search.filterName === "all";
+  const showsDrafts = isUnfiltered && drafts.length + damagedIds.length > 0;
+
+  return (
+    <OrderBrowser
+      header={
+        <TitleBar
+          title={t("title")}
+          overline={clinic?.name ?? " "}
+          onOpenSettings={() => navigation.navigate("Settings")}
+        />
+      }
+      controls={
+        <OrderSearchControls
+          search={search}
+          searchLabel={t("search")}
+          filterNames={FILTER_NAMES}
+          countedFilterNames={["unread"]}
+        />
+      }
+      list={
+        <SelectableOrderList
+          query={search.query}
+          listKey={search.listKey}
+          RowComponent={ClinicOrderRow}
+          header={
+            showsDrafts && (
+              <DraftCards drafts={drafts} damagedIds={damagedIds} />
+            )
+          }
+          empty={
+            isUnfiltered && search.text === "" ? (
+              <NoOrdersMessage />
+            ) : (
+              !showsDrafts && <EmptySearchMessage search={search} />
+            )
+          }
+          contentContainerStyle={styles.list}
+        />
+      }
+      DetailComponent={OrdererOrderView}
+    />
+  );
+}
+
+// Clears the tab bar's "New order" button.
+const styles = StyleSheet.create({ list: { paddingBottom: space.xl } });

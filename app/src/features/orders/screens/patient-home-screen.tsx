@@ -1,0 +1,105 @@
+import Camera from "lucide-react-native/icons/camera";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Button,
+  layoutStyles,
+  ScrollBody,
+  TitleBar,
+  useIsWide,
+} from "../../../components";
+import { useCurrentUser } from "../../../core/auth/use-session";
+import { useDamagedDraftIds, useDrafts } from "../../../core/drafts";
+import { useRootNavigation } from "../../../core/routes";
+import { space } from "../../../theme/tokens";
+import { OrdererOrderView } from "../components/detail/orderer-order-view";
+import { DraftCards } from "../components/drafts/draft-cards";
+import { RetakeRequestCard } from "../components/home/retake-request-card";
+import {
+  PreparationCard,
+  WelcomeCard,
+} from "../components/home/scan-introduction";
+import { OrderBrowser } from "../components/list/order-browser";
+import { ProductOrderRow } from "../components/list/product-order-row";
+import { SelectableOrderList } from "../components/list/selectable-order-list";
+import { useOrderList } from "../hooks/order-queries";
+
+function OwnDrafts(): ReactElement {
+  return <DraftCards drafts={useDrafts()} damagedIds={useDamagedDraftIds()} />;
+}
+
+export function PatientHomeScreen(): ReactElement {
+  const { t } = useTranslation(["orders", "common"]);
+  const navigation = useRootNavigation();
+  const isWide = useIsWide();
+  const { displayName } = useCurrentUser();
+  const query = useOrderList({});
+  const orders = query.data ?? [];
+
+  const scanButton = (
+    <Button
+      icon={Camera}
+      label={t("home.scan")}
+      onPress={() => navigation.navigate("Wizard", { screen: "NewOrder" })}
+      style={!isWide && layoutStyles.grow}
+    />
+  );
+  const listHeader = (
+    <>
+      {orders.map((order) => (
+        <RetakeRequestCard key={order.id} order={order} />
+      ))}
+      <OwnDrafts />
+      {query.data?.length === 0 && <WelcomeCard />}
+      {orders.length > 0 && (
+        <AppText variant="heading" headingLevel={2} style={styles.section}>
+          {t("home.orders")}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <OrderBrowser
+      header={
+        <TitleBar
+          title={t("common:appName")}
+          overline={t("home.greeting", { name: displayName })}
+          accessory={isWide && scanButton}
+          onOpenSettings={() => navigation.navigate("Settings")}
+        />
+      }
+      footer={scanButton}
+      list={
+        <SelectableOrderList
+          query={query}
+          RowComponent={ProductOrderRow}
+          header={listHeader}
+          empty={null}
+          footer={
+            isWide ? undefined : (
+              <View style={styles.preparation}>
+                <PreparationCard />
+              </View>
+            )
+          }
+          contentContainerStyle={styles.list}
+        />
+      }
+      placeholder={
+        <ScrollBody>
+          <PreparationCard />
+        </ScrollBody>
+      }
+      DetailComponent={OrdererOrderView}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+  section: { marginTop: space.xs },
+  preparation: { marginTop: space.xs },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  PageLayout,
+  QueryContent,
+  ScrollBody,
+  TopBar,
+} from "../../../components";
+import type { RootScreenProps } from "../../../core/routes";
+import { RetakeFlow } from "../components/retake/retake-flow";
+import { useOrderDetail } from "../hooks/order-queries";
+
+export function RetakeScreen({
+  navigation,
+  route,
+}: RootScreenProps<"Retake">): ReactElement {
+  const { t } = useTranslation("orders");
+  const query = useOrderDetail(route.params.orderId);
+  // A cached order can predate the request that the list already shows.
+  const isAwaitingRequest =
+    query.isFetching &&
+    !query.isFetchedAfterMount &&
+    query.data?.retakeSlots.length === 0;
+  const order = isAwaitingRequest ? undefined : query.data;
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  if (order)
+    return <RetakeFlow key={order.id} order={order} onClose={closeScreen} />;
+  return (
+    <PageLayout
+      header={<TopBar title={t("retake.screenTitle")} onBack={closeScreen} />}
+    >
+      <ScrollBody>
+        <QueryContent query={{ ...query, data: undefined }}>
+          {() => null}
+        </QueryContent>
+      </ScrollBody>
+    </PageLayout>
+  );
+}
