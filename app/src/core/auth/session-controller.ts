@@ -99,8 +99,9 @@ export function createSessionController(
 
   async function signOut(): Promise<void> {
     followsLaunchLink = false;
-    await closeSession();
+    const session = await closeSession();
     try {
+      await session?.drafts.deleteServerCopies();
       await api.signOut();
       storage.instances.broadcast(BROADCAST_TOPIC);
       // Deleting the account can expire the session before this call.
