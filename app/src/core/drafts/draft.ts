@@ -1,9 +1,11 @@
 import type {
+  Address,
   DraftMediaKind,
   Media,
   MediaMime,
   OrderFields,
   PatientFields,
+  ShipDestination,
   Timestamp,
 } from "@solewright/domain";
 
@@ -28,9 +30,18 @@ export interface DraftPatient extends PatientFields {
 export interface WizardState {
   readonly shoeSizeText?: string;
   readonly weightText?: string;
-  readonly neededByText?: string;
   readonly photographer?: "helper" | "self";
   readonly wasSubmitAttempted?: boolean;
+  /** A wizard is showing the draft, or was when the app was killed. */
+  readonly isOpen?: boolean;
+  /** The user has not yet chosen or typed anything. */
+  readonly isPristine?: boolean;
+  /** `takenAt` of each photo that "Order again" brought in. */
+  readonly copiedPhotoDates?: ByMediaKind<Timestamp>;
+  /** Addresses typed at Shipping, which take precedence over the saved ones. */
+  readonly typedAddresses?: Partial<Record<ShipDestination, Address>>;
+  /** The clinic address for which "Save as default?" was last answered. */
+  readonly promptedAddress?: Address;
 }
 
 export interface MediaFileInfo {

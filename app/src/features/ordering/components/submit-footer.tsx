@@ -1,0 +1,84 @@
+import Send from "lucide-react-native/icons/send";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText, Button, layoutStyles } from "../../../components";
+import { useIsOnline } from "../../../core/connectivity/use-is-online";
+import { useUploadSummary, type UploadSummary } from "../../../core/drafts";
+import { colors, radii, space } from "../../../theme/tokens";
+import type { OrderSubmit } from "../hooks/use-order-submit";
+import { useStep } from "../hooks/use-step";
+
+function UploadProgress({
+  doneCount,
+  fileCount,
+  failedCount,
+}: UploadSummary): ReactElement {
+  const { t } = useTranslation("ordering");
+  const label = t("submit.uploadProgress", { doneCount, fileCount });
+  return (
+    <View style={styles.progress}>
+      <AppText variant="bodyStrong" aria-live="polite">
+        {label}
+      </AppText>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={fileCount}
+        aria-valuenow={doneCount}
+        style={styles.track}
+      >
+        <View
+          style={[styles.bar, { width: `${(100 * doneCount) / fileCount}%` }]}
+        />
+      </View>
+      <AppText variant="secondary" color="muted">
+        {t(failedCount > 0 ? "submit.retrying" : "submit.waiting")}
+      </AppText>
+    </View>
+  );
+}
+
+export function SubmitFooter({
+  isSubmitting,
+  submitOrder,
+  cancelSubmit,
+}: OrderSubmit): ReactElement {
+  const { t } = useTranslation(["ordering", "common"]);
+  const uploads = useUploadSummary(useStep().draft.id);
+  const isOnline = useIsOnline();
+  const isWaiting = isSubmitting && uploads.doneCount < uploads.fileCount;
+
+  return (
+    <>
+      {isWaiting && <UploadProgress {...uploads} />}
+      {isWaiting && (
+        <Button
+          variant="outlined"
+          label={t("common:cancel")}
+          onPress={cancelSubmit}
+        />
+      )}
+      <Button
+        icon={Send}
+        label={t(isSubmitting ? "submit.busy" : "submit.action")}
+        isBusy={isSubmitting}
+        disabled={!isOnline}
+        onPress={submitOrder}
+        style={layoutStyles.grow}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.xs, width: "100%" },
+  track: {
+    backgroundColor: colors.cardOutline,
+    borderRadius: radii.round,
+    overflow: "hidden",
+  },
+  bar: { backgroundColor: colors.progress, height: 6 },
+});

@@ -1,0 +1,6 @@
+import type { Channel } from "@solewright/domain";
+import { useCurrentUser } from "../../../core/auth/use-session";
+
+export function useChannel(): Channel {
+  return useCurrentUser().role === "patient" ? "direct" : "clinic";
+}

@@ -1,0 +1,69 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
+import { useCallback, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { dismissSnackbar, showSnackbar } from "../../../components";
+import { useSession } from "../../../core/auth/use-session";
+import { useFilledKinds, type Draft } from "../../../core/drafts";
+import { findDraftErrors } from "../domain/draft-errors";
+import { useStep } from "./use-step";
+
+const SUBMIT_MUTATION_KEY = ["submit-draft"];
+
+export interface OrderSubmit {
+  readonly isSubmitting: boolean;
+  readonly error: Error | null;
+  readonly submitOrder: () => void;
+  readonly cancelSubmit: () => void;
+}
+
+/** Whether a submit is under way, or was sent and may have succeeded unnoticed. */
+export function useIsSubmitUnresolved({
+  wasSubmitSent,
+  wizard,
+}: Draft): boolean {
+  const isSubmitting = useIsMutating({ mutationKey: SUBMIT_MUTATION_KEY }) > 0;
+  return isSubmitting || (wasSubmitSent && wizard.wasSubmitAttempted === true);
+}
+
+/** `onFailure` fires when the draft is incomplete or the submit fails. `useDraftExit` handles success. */
+export function useOrderSubmit(onFailure: () => void): OrderSubmit {
+  const { t } = useTranslation("ordering");
+  const { drafts } = useSession();
+  const { channel, draft, editDraft } = useStep();
+  const mediaKinds = useFilledKinds(draft.id);
+  const controllerRef = useRef<AbortController>(null);
+
+  const { mutate, isPending, error } = useMutation({
+    mutationKey: SUBMIT_MUTATION_KEY,
+    async mutationFn(signal: AbortSignal) {
+      try {
+        await drafts.submitDraft(draft.id, signal);
+      } catch (submitError) {
+        // `DraftNotices` explains a problem of the draft itself.
+        if (drafts.getDraft(draft.id)?.problem) return onFailure();
+        if (!signal.aborted) throw submitError;
+        showSnackbar({ text: t("submit.cancelled"), tone: "danger" });
+      } finally {
+        controllerRef.current = null;
+      }
+    },
+    onError: onFailure,
+  });
+
+  function submitOrder(): void {
+    if (controllerRef.current) return;
+    dismissSnackbar();
+    editDraft({ wizard: { wasSubmitAttempted: true } });
+    if (Object.keys(findDraftErrors(channel, draft, mediaKinds)).length > 0)
+      return onFailure();
+    controllerRef.current = new AbortController();
+    mutate(controllerRef.current.signal);
+  }
+
+  const cancelSubmit = useCallback(() => controllerRef.current?.abort(), []);
+  // A waiting submit must not place an order that is being edited on another screen.
+  useFocusEffect(useCallback(() => cancelSubmit, [cancelSubmit]));
+
+  return { isSubmitting: isPending, error, submitOrder, cancelSubmit };
+}

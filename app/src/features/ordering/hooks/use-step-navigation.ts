@@ -1,0 +1,57 @@
+import type { PhotoSlot } from "@solewright/domain";
+import { Keyboard } from "react-native";
+import type { DraftStep } from "../../../core/drafts";
+import { useWizardNavigation } from "../../../core/wizard-routes";
+import { getAdjacentStep } from "../domain/steps";
+import { useStep } from "./use-step";
+
+interface StepNavigation {
+  readonly openNextStep: () => void;
+  readonly openPreviousStep: () => void;
+  readonly editStep: (step: DraftStep) => void;
+  readonly openCamera: (slot?: PhotoSlot) => void;
+  readonly closeWizard: () => void;
+}
+
+export function useStepNavigation(): StepNavigation {
+  const navigation = useWizardNavigation();
+  const { channel, draft, step, isEditing } = useStep();
+  const draftId = draft.id;
+
+  /** Ignores the second tap of a double tap, which arrives during the transition. */
+  function leaveStep(navigate: () => void): void {
+    if (!navigation.isFocused()) return;
+    Keyboard.dismiss();
+    navigate();
+  }
+
+  function openPreviousStep(): void {
+    const previousStep = isEditing
+      ? "review"
+      : getAdjacentStep(channel, step, -1);
+    leaveStep(() => {
+      // A step that was opened by a link has no screen beneath it.
+      if (previousStep && navigation.getState().index === 0)
+        navigation.replace("Step", { draftId, step: previousStep });
+      else navigation.goBack();
+    });
+  }
+
+  function openNextStep(): void {
+    const nextStep = getAdjacentStep(channel, step, 1);
+    if (nextStep)
+      leaveStep(() => navigation.push("Step", { draftId, step: nextStep }));
+  }
+
+  return {
+    openNextStep: isEditing ? openPreviousStep : openNextStep,
+    openPreviousStep,
+    editStep: (editedStep) =>
+      leaveStep(() =>
+        navigation.push("EditStep", { draftId, step: editedStep }),
+      ),
+    openCamera: (slot) =>
+      leaveStep(() => navigation.push("Camera", { draftId, slot })),
+    closeWizard: () => leaveStep(() => navigation.getParent()?.goBack()),
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  collectFieldErrors,
+  isBlankText,
+  LIMITS,
+  orderFieldsSchema,
+} from "@solewright/domain";
+import Mic from "lucide-react-native/icons/mic";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { FormTextField, Notice } from "../../../components";
+import { describeValidationError } from "../../../core/i18n/error-messages";
+import { NextButton } from "../components/next-button";
+import { SavedTexts } from "../components/saved-texts";
+import { StepBody } from "../components/step-body";
+import { StepLayout } from "../components/step-layout";
+import { useStep, useVisibleErrors } from "../hooks/use-step";
+import { useTextFieldsForm } from "../hooks/use-text-fields-form";
+
+export function PrescriptionStep(): ReactElement {
+  const { t } = useTranslation("ordering");
+  const { channel, draft } = useStep();
+  const form = useTextFieldsForm();
+  const { prescription } = draft.fields;
+  // Text over the limit is reported at once, not on blur.
+  const errorKey =
+    useVisibleErrors().prescription ??
+    collectFieldErrors(orderFieldsSchema, { prescription }).prescription;
+
+  function appendText(text: string): void {
+    const nextText = isBlankText(prescription)
+      ? text
+      : `${prescription.trimEnd()}\n${text}`;
+    form.setValue("prescription", nextText, { shouldValidate: true });
+  }
+
+  return (
+    <StepLayout footer={<NextButton />}>
+      <StepBody
+        question={t(`prescription.question.${channel}`)}
+        explanation={
+          channel === "direct" ? t("prescription.directExplanation") : undefined
+        }
+      >
+        <FormTextField
+          control={form.control}
+          name="prescription"
+          label={t(`prescription.label.${channel}`)}
+          error={describeValidationError(errorKey)}
+          characterLimit={LIMITS.noteLength}
+          multiline
+          style={styles.input}
+        />
+        <Notice
+          tone="action"
+          icon={Mic}
+          message={t(`prescription.dictationHint.${channel}`)}
+        />
+        {channel === "clinic" && (
+          <SavedTexts prescription={prescription} onInsert={appendText} />
+        )}
+      </StepBody>
+    </StepLayout>
+  );
+}
+
+// Longer text scrolls inside the field, which keeps the caret above a small phone's keyboard.
+const styles = StyleSheet.create({ input: { height: 168 } });
