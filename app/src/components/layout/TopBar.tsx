@@ -11,6 +11,8 @@ import { Row } from "./Row";
 interface TopBarProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Follows `subtitle` and is never truncated. */
+  readonly subtitleSuffix?: string;
   readonly onBack?: () => void;
   /** One `IconButton`. */
   readonly action?: ReactNode;
@@ -20,6 +22,7 @@ interface TopBarProps {
 export function TopBar({
   title,
   subtitle,
+  subtitleSuffix,
   onBack,
   action,
 }: TopBarProps): ReactElement {
@@ -40,17 +43,23 @@ export function TopBar({
         >
           {title}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText
-            variant="secondary"
-            color="muted"
-            isCentered
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {subtitle}
-          </AppText>
-        )}
+        <Row gap="xs" style={styles.subtitleLine}>
+          {subtitle !== undefined && (
+            <AppText
+              variant="secondary"
+              color="muted"
+              numberOfLines={1}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+          )}
+          {subtitleSuffix !== undefined && (
+            <AppText variant="secondary" color="muted" style={styles.suffix}>
+              {subtitle === undefined ? subtitleSuffix : `· ${subtitleSuffix}`}
+            </AppText>
+          )}
+        </Row>
       </View>
       <View style={styles.side}>{action}</View>
     </Row>
@@ -59,5 +68,8 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -space.sm, minHeight: metrics.touchTarget },
+  subtitleLine: { justifyContent: "center" },
+  subtitle: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
   side: { width: metrics.touchTarget },
 });
