@@ -5,23 +5,29 @@
 export function installFakeMediaDevices({ initialFrame, errorName, hasTorch }) {
   const canvas = document.createElement("canvas");
   let bitmap;
+  let isMarkerWhite = false;
 
   async function loadFrame(base64) {
     const bytes = Uint8Array.from(atob(base64), (character) =>
       character.charCodeAt(0),
     );
     bitmap = await createImageBitmap(new Blob([bytes]));
+    isMarkerWhite = !isMarkerWhite;
     Object.assign(canvas, { width: bitmap.width, height: bitmap.height });
   }
 
+  /** A corner marker alternates between black and white, which tells a new frame from the last. */
   function drawFrame() {
-    canvas.getContext("2d").drawImage(bitmap, 0, 0);
+    const context = canvas.getContext("2d");
+    context.drawImage(bitmap, 0, 0);
+    context.fillStyle = isMarkerWhite ? "white" : "black";
+    context.fillRect(0, 0, 2, 2);
   }
 
-  function readPixels(source) {
-    const context = new OffscreenCanvas(32, 32).getContext("2d");
-    context.drawImage(source, 0, 0, 32, 32);
-    return context.getImageData(0, 0, 32, 32).data;
+  function hasWhiteMarker(video) {
+    const context = new OffscreenCanvas(1, 1).getContext("2d");
+    context.drawImage(video, 0, 0);
+    return context.getImageData(0, 0, 1, 1).data[0] > 127;
   }
 
   const fakeCamera = {
@@ -32,14 +38,7 @@ export function installFakeMediaDevices({ initialFrame, errorName, hasTorch }) {
     /** Sends the frame again and tells whether the page's video shows it yet. */
     presentFrame() {
       drawFrame();
-      const video = document.querySelector("video");
-      if (video?.videoWidth !== canvas.width) return false;
-      const expected = readPixels(canvas);
-      const difference = readPixels(video).reduce(
-        (sum, value, index) => sum + Math.abs(value - expected[index]),
-        0,
-      );
-      return difference / expected.length < 0.5;
+      return hasWhiteMarker(document.querySelector("video")) === isMarkerWhite;
     },
   };
 
