@@ -77,12 +77,16 @@ export function createZoomHandlers(
       gesture.hasPinched = false;
     },
 
+    onResponderStart(event) {
+      gesture.previous = summarizeTouches(event);
+      gesture.hasPinched ||= gesture.previous.count > 1;
+    },
+
     onResponderMove(event) {
       const { previous } = gesture;
       const current = summarizeTouches(event);
       gesture.previous = current;
-      gesture.hasPinched ||= current.count > 1;
-      // The center jumps when a finger is added or lifted.
+      // The center jumps when a finger is lifted.
       if (current.count !== previous.count) return;
       if (previous.span > 0)
         zoomBy(current.span / previous.span, previous.center);
