@@ -74,7 +74,6 @@ CREATE TABLE orders (
 );
 
 CREATE INDEX orders_by_status ON orders (status, list_position);
-CREATE INDEX orders_open ON orders (list_position) WHERE status IN ('submitted', 'in_production');
 CREATE INDEX orders_unread_by_lab ON orders (list_position) WHERE unread_by_lab;
 CREATE INDEX orders_lab_search ON orders USING gin (lab_search_key gin_trgm_ops)
   WHERE lab_search_key IS NOT NULL;

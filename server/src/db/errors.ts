@@ -4,7 +4,7 @@ const UNIQUE_VIOLATION = "23505";
 /** Connection failure, deadlock, exhausted resources, refused connection, timeout or shutdown. */
 const TRANSIENT_SQLSTATE = /^(08|40|53|55|57)/;
 const NETWORK_ERROR_CODE =
-  /^(ECONN|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT)/;
+  /^(ECONNREFUSED|ECONNRESET|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT)/;
 /** pg raises these without a code. */
 const DRIVER_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered a connection error)/;

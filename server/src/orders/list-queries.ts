@@ -9,7 +9,7 @@ import {
   type Page,
 } from "@solewright/domain";
 import type { InferType } from "yup";
-import { toLikePatterns } from "../db/like-patterns";
+import { buildSearchCondition, toLikePatterns } from "../db/text-search";
 import { toPage } from "../db/paging";
 import {
   queryRow,
@@ -36,29 +36,36 @@ const ORDERER_VIEW = {
   follows: "<",
 };
 
+type ListView = typeof LAB_VIEW;
+
 /** PostgreSQL plans with the parameter values, so it drops each filter that is not set. */
-function buildListStatement({
-  searchKey,
-  direction,
-  follows,
-}: typeof LAB_VIEW): string {
-  return `
-    SELECT ${ORDER_COLUMNS}, o.list_position AS "listPosition"
-    FROM orders o
-    WHERE ${CAN_SEE_ORDER}
-      -- An index on status returns rows in list order for =, but not for = ANY.
-      AND CASE WHEN cardinality($4::order_status[]) = 1 THEN o.status = $4[1]
-               ELSE o.status = ANY ($4) END
-      AND ($5::uuid IS NULL OR o.patient_id = $5)
-      AND (NOT $6 OR ${IS_UNREAD})
-      AND ($7::bigint IS NULL OR o.list_position = $7)
-      AND ($8::text IS NULL
-        OR (${searchKey} LIKE $8 AND ${searchKey} LIKE ALL ($9))
-        OR ('draft' = ANY ($4) AND o.status = 'draft'
-          AND (SELECT search_key FROM patients WHERE id = o.patient_id) LIKE ALL ($9)))
-      AND ($10::bigint IS NULL OR o.list_position ${follows} $10)
-    ORDER BY o.list_position ${direction}
-    LIMIT $11`;
+function buildFilters({ searchKey, follows }: ListView): string {
+  return `${CAN_SEE_ORDER}
+    AND ($5::uuid IS NULL OR o.patient_id = $5)
+    AND (NOT $6 OR ${IS_UNREAD})
+    AND ($7::bigint IS NULL OR o.list_position = $7)
+    AND (${buildSearchCondition(searchKey, "$8")}
+      OR ('draft' = ANY ($4) AND o.status = 'draft'
+        AND (SELECT search_key FROM patients WHERE id = o.patient_id) LIKE ALL ($8)))
+    AND ($9::bigint IS NULL OR o.list_position ${follows} $9)`;
+}
+
+function buildPlacedOrderScan(view: ListView): string {
+  return `orders o WHERE o.status = ANY ($4::order_status[]) AND ${buildFilters(view)}`;
+}
+
+/**
+ * Reads one page per status. Statuses cluster by age, which the planner does not
+ * know: with a plain `status =` it may walk past every old order to reach the
+ * open ones. With `= ANY`, only an index on status can provide this sort order.
+ */
+function buildScanPerStatus(view: ListView): string {
+  return `unnest($4::order_status[]) AS listed_status, LATERAL (
+    SELECT * FROM orders o
+    WHERE o.status = ANY (ARRAY[listed_status]) AND ${buildFilters(view)}
+    ORDER BY o.status ${view.direction}, o.list_position ${view.direction}
+    LIMIT $10
+  ) o`;
 }
 
 /** The SQL form of `matchesOrderFilter`. Oldest first for the lab, newest first for others. */
@@ -78,17 +85,22 @@ export async function listOrders(
     throw createValidationError({ cursor: "invalid" });
   const orderNumber = parseOrderNumber(text);
   const patterns = orderNumber === null ? toLikePatterns(text) : [];
+  const view = actor.role === "manufacturer" ? LAB_VIEW : ORDERER_VIEW;
+  const buildScan =
+    status.length > 0 ? buildScanPerStatus : buildPlacedOrderScan;
 
   const rows = await queryRows<OrderRow & { listPosition: number }>(
     db,
-    buildListStatement(actor.role === "manufacturer" ? LAB_VIEW : ORDERER_VIEW),
+    `SELECT ${ORDER_COLUMNS}, o.list_position AS "listPosition"
+     FROM ${buildScan(view)}
+     ORDER BY o.list_position ${view.direction}
+     LIMIT $10`,
     [
       ...toActorValues(actor),
       status.length > 0 ? status : PLACED_STATUSES,
       patientId,
       unread,
       orderNumber,
-      patterns.at(0),
       patterns,
       cursor,
       limit + 1,

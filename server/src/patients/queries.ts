@@ -5,7 +5,7 @@ import {
   type Patient,
   type PatientFields,
 } from "@solewright/domain";
-import { toLikePatterns } from "../db/like-patterns";
+import { buildSearchCondition, toLikePatterns } from "../db/text-search";
 import {
   queryOptionalRow,
   queryRows,
@@ -45,20 +45,18 @@ export function listPatientRows(
   actor: Actor,
   { text, after, rowCount }: PatientRange,
 ): Promise<(Patient & PatientPosition)[]> {
-  const patterns = toLikePatterns(text);
   return queryRows(
     db,
     `SELECT ${PATIENT_COLUMNS}, p.sort_key AS "sortKey"
      FROM patients p
      WHERE ${CAN_SEE_PATIENT}
-       AND ($4::text IS NULL OR (p.search_key LIKE $4 AND p.search_key LIKE ALL ($5)))
-       AND ($6::text IS NULL OR (p.sort_key, p.id) > ($6, $7))
+       AND ${buildSearchCondition("p.search_key", "$4")}
+       AND ($5::text IS NULL OR (p.sort_key, p.id) > ($5, $6))
      ORDER BY p.sort_key, p.id
-     LIMIT $8`,
+     LIMIT $7`,
     [
       ...toActorValues(actor),
-      patterns.at(0),
-      patterns,
+      toLikePatterns(text),
       after?.sortKey,
       after?.id,
       rowCount,

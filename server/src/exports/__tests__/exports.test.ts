@@ -55,7 +55,7 @@ describe("the ZIP", () => {
       .responseType("blob")
       .expect(
         "Content-Disposition",
-        `attachment; filename="${order.number}.zip"`,
+        `attachment; filename=${order.number}.zip`,
       );
 
     const names = new Set(
