@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal } from "react-native";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useFeedbackState } from "./feedback-state";
 import { FeedbackHost } from "./FeedbackHost";
@@ -11,12 +11,27 @@ interface OverlayProps {
   readonly children: ReactNode;
 }
 
+/** react-native-web looks for the opener too late, when an `autoFocus` input already has the focus. */
+function useFocusRestoration(): void {
+  const [opener] = useState(() =>
+    Platform.OS === "web"
+      ? (document.activeElement as HTMLElement | null)
+      : null,
+  );
+  useEffect(
+    // The microtask runs after the modal has released its focus trap.
+    () => () => queueMicrotask(() => opener?.focus({ preventScroll: true })),
+    [opener],
+  );
+}
+
 /** A full-screen modal layer. It is open while mounted. */
 export function Overlay({
   label,
   onClose,
   children,
 }: OverlayProps): ReactElement {
+  useFocusRestoration();
   return (
     <Modal
       aria-label={label}
