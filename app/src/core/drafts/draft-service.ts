@@ -1,5 +1,6 @@
 import type { OrderDetail } from "@solewright/domain";
 import type { StoreApi } from "zustand/vanilla";
+import { createEmitter } from "../emitter";
 import type { CollectionState } from "../storage/collection-view";
 import type { SyncDependencies } from "../sync/sync-dependencies";
 import type { Draft } from "./draft";
@@ -11,6 +12,8 @@ import { startMediaTransfers } from "./media-transfers";
 import { createServerCopy, type ServerCopy } from "./server-copy";
 import { createSlotMonitor, type SlotMonitor } from "./slot-monitor";
 import { submitDraft } from "./submit-draft";
+
+const DELETE_TIMEOUT_MS = 3000;
 
 export interface DraftService
   extends
@@ -34,13 +37,15 @@ export interface DraftService
     draftId: string,
     signal?: AbortSignal,
   ) => Promise<OrderDetail>;
+  /** Before a sign-out discards the drafts. Never rejects: a copy that stays expires. */
+  readonly deleteServerCopies: () => Promise<void>;
   readonly close: () => Promise<void>;
 }
 
 export async function openDraftService(
   dependencies: SyncDependencies,
 ): Promise<DraftService> {
-  const { files } = dependencies;
+  const { api, files } = dependencies;
   const repository = await openDraftRepository(dependencies);
   const { collection } = repository;
   const { claimStore, ...mediaEditor } = createMediaEditor(files, repository);
@@ -49,6 +54,37 @@ export async function openDraftService(
   const transfers = startMediaTransfers(dependencies, repository, serverCopy);
   const slots = createSlotMonitor(repository, claimStore, transfers);
   const submitDependencies = { ...dependencies, repository, serverCopy, slots };
+  const closed = createEmitter();
+
+  async function runSubmit(
+    draftId: string,
+    signal?: AbortSignal,
+  ): Promise<OrderDetail> {
+    const controller = new AbortController();
+    const abortSubmit = (): void => controller.abort();
+    const unsubscribe = closed.subscribe(abortSubmit);
+    signal?.addEventListener("abort", abortSubmit);
+    if (signal?.aborted) abortSubmit();
+    try {
+      return await submitDraft(submitDependencies, draftId, controller.signal);
+    } finally {
+      unsubscribe();
+      sync.checkSubmit(draftId);
+    }
+  }
+
+  function deleteServerCopies(): Promise<void> {
+    const requests = Object.values(collection.store.getState().records)
+      .filter(({ isDeleted, patient }) => isDeleted || patient)
+      .map(({ id }) => api.deleteDraft(id));
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, DELETE_TIMEOUT_MS);
+      void Promise.allSettled(requests).then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
 
   return {
     ...createDraftEditor(files, repository),
@@ -60,11 +96,10 @@ export async function openDraftService(
     listDrafts: () => selectDrafts(collection.store.getState()),
     retrySave: collection.flushAll,
     checkSubmit: sync.checkSubmit,
-    submitDraft: (draftId, signal) =>
-      submitDraft(submitDependencies, draftId, signal).finally(() =>
-        sync.checkSubmit(draftId),
-      ),
+    submitDraft: runSubmit,
+    deleteServerCopies,
     close() {
+      closed.emit();
       sync.close();
       transfers.close();
       return collection.close();

@@ -83,6 +83,7 @@ export function createMediaEditor(
     claims: readonly SlotClaim[],
     slots: readonly (readonly [DraftMediaKind, NewMedia | null])[],
   ): boolean {
+    if (!getDraft(draftId)) throw new ServiceError("not_found");
     const isSuperseded = claims.some(
       ({ slotKey, sequence }) =>
         sequence < (appliedSequences.get(slotKey) ?? 0),
@@ -123,7 +124,6 @@ export function createMediaEditor(
       return {
         getPath,
         async attach(file) {
-          if (!getDraft(draftId)) throw new ServiceError("not_found");
           const media = { ...file, ...identity, path: getPath(file.mime) };
           if (!applyClaims(draftId, [claim], [[kind, media]])) return false;
           attachedPath = media.path;
@@ -141,6 +141,7 @@ export function createMediaEditor(
     },
 
     removeMedia(draftId, kind) {
+      if (!getDraft(draftId)) return;
       applyClaims(draftId, [claimSlot(draftId, kind)], [[kind, null]]);
     },
 
