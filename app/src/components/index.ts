@@ -14,6 +14,7 @@ export * from "./controls/Touchable";
 export * from "./display/AppText";
 export * from "./display/Card";
 export * from "./display/Divider";
+export * from "./display/IconHeading";
 export * from "./display/IconTile";
 export * from "./display/InitialsAvatar";
 export * from "./display/LabeledValue";
