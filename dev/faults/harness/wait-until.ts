@@ -1,0 +1,15 @@
+import { setTimeout as delay } from "node:timers/promises";
+
+const POLL_INTERVAL_MS = 10;
+
+export async function waitUntil(
+  condition: () => unknown,
+  timeoutMs = 40_000,
+): Promise<void> {
+  const deadline = Date.now() + timeoutMs;
+  while (!(await condition())) {
+    if (Date.now() > deadline)
+      throw new Error(`Not true after ${timeoutMs} ms: ${String(condition)}`);
+    await delay(POLL_INTERVAL_MS);
+  }
+}
