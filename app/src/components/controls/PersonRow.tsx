@@ -42,7 +42,7 @@ export function PersonRow({
             {name}
           </AppText>
           {caption !== undefined && (
-            <AppText variant="secondary" color="muted">
+            <AppText variant="secondary" color="muted" style={styles.caption}>
               {caption}
             </AppText>
           )}
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: 2 },
   name: { flex: 1 },
+  caption: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import {
   colors,
   textStyles,
@@ -32,6 +32,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
+        styles.text,
         textStyles[variant],
         { color: colors[color], textAlign: isCentered ? "center" : "left" },
         style,
@@ -39,3 +40,8 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Yoga's default. In CSS a long word would widen its row instead of wrapping.
+  text: { minWidth: 0 },
+});
