@@ -10,14 +10,26 @@ const UNTRANSPILED_PACKAGES = [
   "exifreader",
 ];
 
-export default {
+const sharedConfig = {
   preset: "@react-native/jest-preset",
   roots: ["src"],
   resolver: "react-native-worklets/jest/resolver.js",
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
-  testTimeout: 60_000,
   transform: { "\\.(m?js|tsx?)$": "babel-jest" },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`,
+  ],
+};
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: "ios" },
+    {
+      ...sharedConfig,
+      displayName: "android",
+      haste: { defaultPlatform: "android", platforms: ["android", "native"] },
+      testMatch: ["**/*.platforms.test.tsx"],
+    },
   ],
 };
