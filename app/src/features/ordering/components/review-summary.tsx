@@ -7,8 +7,6 @@ import {
   Card,
   Divider,
   InlineError,
-  LabeledValue,
-  layoutStyles,
   Row,
   TextButton,
 } from "../../../components";
@@ -45,12 +43,28 @@ function StepSummaryRow({
   return (
     <View style={styles.row}>
       <Row gap="md">
-        <LabeledValue
-          label={label ?? stepName}
-          value={value || t("review.notEntered")}
-          numberOfLines={4}
-          style={layoutStyles.fill}
-        />
+        <View style={styles.text}>
+          <AppText variant="secondary" color="muted">
+            {label ?? stepName}
+          </AppText>
+          {value !== "" && (
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={step === "prescription" ? 4 : undefined}
+            >
+              {value}
+            </AppText>
+          )}
+          {value === "" && errorKeys.length === 0 && (
+            <AppText variant="bodyStrong" color="warning">
+              {t("review.notEntered")}
+            </AppText>
+          )}
+          {step !== "photos" &&
+            errorKeys.map((key) => (
+              <InlineError key={key} message={describeValidationError(key)} />
+            ))}
+        </View>
         <TextButton
           label={t("common:edit")}
           aria-label={t("review.edit", { stepName })}
@@ -58,19 +72,15 @@ function StepSummaryRow({
           style={styles.edit}
         />
       </Row>
-      {step === "photos" ? (
+      {step === "photos" && (
         <PhotoStrip
           draftId={draft.id}
           highlightsMissing={errorKeys.length > 0}
           onOpenCamera={openCamera}
         />
-      ) : (
-        errorKeys.map((key) => (
-          <InlineError key={key} message={describeValidationError(key)} />
-        ))
       )}
       {Boolean(note) && (
-        <AppText variant="secondary" color="muted">
+        <AppText variant="secondary" color="muted" numberOfLines={6}>
           {note}
         </AppText>
       )}
@@ -104,6 +114,7 @@ export function ReviewSummary({
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.sm },
-  row: { gap: space.xs, paddingBottom: 2 },
+  row: { gap: space.sm, paddingBottom: 2 },
+  text: { flex: 1 },
   edit: { justifyContent: "flex-end" },
 });

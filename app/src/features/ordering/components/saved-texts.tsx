@@ -45,7 +45,7 @@ function SavedTextRow({
 }: PrescriptionText & SavedTextsProps): ReactElement {
   const { t } = useTranslation(["ordering", "common"]);
   const removal = useRemovePrescriptionText();
-  const isInserted = prescription.includes(text);
+  const isInserted = `\n${prescription}\n`.includes(`\n${text}\n`);
 
   async function removeIfConfirmed(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -54,9 +54,8 @@ export function StepLayout({
         <>
           <TopBar
             title={t(`steps.${channel}.${step}`)}
-            subtitle={[patientName, t("common:stepProgress", progress)]
-              .filter(Boolean)
-              .join(" · ")}
+            subtitle={patientName}
+            subtitleSuffix={t("common:stepProgress", progress)}
             onBack={
               progress.step > 1 || isEditing ? openPreviousStep : undefined
             }

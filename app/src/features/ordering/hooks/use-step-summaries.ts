@@ -94,12 +94,11 @@ export function useStepSummaries(): Record<
         : t("review.scanSkipped"),
     },
     details: {
-      value: joinParts([
-        formatShoe(fields),
-        formatConcerns(fields.concerns),
+      value: joinParts([formatShoe(fields), formatConcerns(fields.concerns)]),
+      note: joinParts([
         normalizeLine(fields.concernNotes),
+        formatExtras(t, fields),
       ]),
-      note: formatExtras(t, fields),
     },
     prescription: {
       value:
