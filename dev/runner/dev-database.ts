@@ -1,6 +1,3 @@
-import { existsSync } from "node:fs";
-import pg from "pg";
-import { toClientConfig } from "../../server/src/db/pool";
 import { createAdjustableClock } from "../backends/adjustable-clock";
 import {
   startServerDriver,
@@ -8,6 +5,8 @@ import {
 } from "../backends/server-driver";
 import { addSampleData } from "../sample-data/add-sample-data";
 import type { PhotoLoader } from "../sample-data/seed-context";
+import { queryDatabase } from "./query-database";
+import { restoreSampleMedia } from "./restore-sample-media";
 
 /**
  * Exists only while the sample data is being added. The app is not served until
@@ -27,32 +26,15 @@ interface DevDatabaseOptions extends DevStorage {
   readonly printMessage: (message: string) => void;
 }
 
-const MISSING_MEDIA_MESSAGE = `The database has data from another checkout, or .dev-data was deleted, so its photos are missing.
-To start again from the sample data: npm run dev -- --reset`;
-
-/** Runs one statement and returns its row count. */
-async function runStatement(
-  databaseUrl: string,
-  statement: string,
-): Promise<number> {
-  const client = new pg.Client(toClientConfig(databaseUrl));
-  await client.connect();
-  try {
-    return (await client.query(statement)).rows.length;
-  } finally {
-    await client.end();
-  }
-}
-
 async function hasRows(databaseUrl: string, query: string): Promise<boolean> {
-  return (await runStatement(databaseUrl, `${query} LIMIT 1`)) > 0;
+  return (await queryDatabase(databaseUrl, `${query} LIMIT 1`)).length > 0;
 }
 
 async function seedDatabase(
   options: ServerDriverOptions,
   loadPhoto: PhotoLoader,
 ): Promise<void> {
-  await runStatement(options.databaseUrl, `CREATE TABLE ${MARKER_TABLE} ()`);
+  await queryDatabase(options.databaseUrl, `CREATE TABLE ${MARKER_TABLE} ()`);
   const clock = createAdjustableClock();
   const driver = await startServerDriver({ ...options, clock });
   try {
@@ -60,7 +42,7 @@ async function seedDatabase(
   } finally {
     await driver.close();
   }
-  await runStatement(options.databaseUrl, `DROP TABLE ${MARKER_TABLE}`);
+  await queryDatabase(options.databaseUrl, `DROP TABLE ${MARKER_TABLE}`);
 }
 
 /** Returns the URL of a migrated database that has received the whole sample data exactly once. */
@@ -85,8 +67,16 @@ export async function prepareDevDatabase({
   if (!(await hasRows(databaseUrl, "SELECT FROM users"))) {
     printMessage("Adding sample data…");
     await seedDatabase({ mediaDirectory, databaseUrl }, loadPhoto);
-  } else if (!existsSync(mediaDirectory)) {
-    printMessage(MISSING_MEDIA_MESSAGE);
+  }
+
+  const missingFileCount = await restoreSampleMedia(
+    databaseUrl,
+    mediaDirectory,
+    loadPhoto,
+  );
+  if (missingFileCount > 0) {
+    printMessage(`Files missing from .dev-data, perhaps uploaded in another checkout: ${missingFileCount}.
+To start again from the sample data: npm run dev -- --reset`);
   }
   return databaseUrl;
 }

@@ -4,7 +4,7 @@ import type { SamplePhotoOptions } from "../dev-server-address";
 import type { SampleOrder } from "./sample-order";
 import type { SeedContext } from "./seed-context";
 
-interface SamplePhoto extends SamplePhotoOptions {
+export interface SamplePhoto extends SamplePhotoOptions {
   readonly kind: DraftMediaKind;
 }
 

@@ -95,9 +95,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexDirection: "row",
     flexWrap: "wrap",
-    paddingLeft: space.sm,
+    paddingHorizontal: space.xs,
   },
-  title: { marginHorizontal: space.sm },
+  title: { marginHorizontal: space.md },
   spacer: { flex: 1 },
   panel: {
     borderTopColor: colors.fillOnDark,

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { colors } from "../../app/src/theme/tokens";
 import { DevBar, type DevBarProps } from "./DevBar";
 
-const POLL_INTERVAL_MS = 1000;
+const POLL_INTERVAL_MS = 2000;
 
 /** Lays the bar out above the app, so that it covers nothing. */
 export function DevShell({ store, settingsPanel }: DevBarProps): ReactElement {

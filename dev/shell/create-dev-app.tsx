@@ -35,7 +35,13 @@ export function createDevApp({
   function createInstance(profile: Profile): AppInstance {
     const secrets = scopeSecrets(baseDevice.secrets, profile);
     const device = addSampleCamera({ ...baseDevice, secrets }, serverUrl);
-    const api = createApi(device);
+    const client = createApi(device);
+    const api: SolewrightApi = {
+      ...client,
+      // The bar must not show an older code while the app asks for the new one.
+      requestCode: (email) =>
+        client.requestCode(email).then(store.getState().refreshStatus),
+    };
     return {
       profile,
       secrets,

@@ -1,3 +1,4 @@
+import { hasErrorCode } from "@solewright/domain";
 import type { ComponentType } from "react";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AuthApi } from "../../app/src/core/api/solewright-api";
@@ -55,6 +56,12 @@ async function signInTestUser(
   await secrets.setSecret(TEST_USER_ID_KEY, id);
 }
 
+function describeFailure(error: unknown): string {
+  return hasErrorCode(error, "role_required")
+    ? "This test account was deleted. Reset the sample data to get it back."
+    : `Test login failed. ${(error as Error).message}`;
+}
+
 export function createShellStore({
   inbox,
   profileStorage,
@@ -84,7 +91,7 @@ export function createShellStore({
         setState({ instance, activeProfile: profile });
       } catch (error) {
         setState({
-          errorMessage: `Test login failed. ${(error as Error).message}`,
+          errorMessage: describeFailure(error),
         });
       } finally {
         setState({ isSwitching: false });
