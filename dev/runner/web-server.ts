@@ -82,6 +82,8 @@ export async function startWebServer(
 
   console.log("Building the app…");
   await server.start();
-  await new Promise((resolve) => server.middleware?.waitUntilValid(resolve));
+  await new Promise((resolve) => {
+    server.middleware?.waitUntilValid(resolve);
+  });
   return { url: getPublicUrl(options.port), close: () => server.stop() };
 }

@@ -107,7 +107,7 @@ export function signUpClinician(driver) {
   });
 }
 
-export function createPatient({ api }, fullName = "Maya Okafor") {
+export function saveNewPatient({ api }, fullName = "Maya Okafor") {
   return api.savePatient(randomUUID(), { fullName, dateOfBirth: "1980-03-01" });
 }
 
@@ -115,7 +115,7 @@ export async function createDraft(account, fields = {}) {
   const patient =
     account.user.role === "patient"
       ? (await account.api.listPatients({})).items[0]
-      : await createPatient(account);
+      : await saveNewPatient(account);
   return account.api.saveDraft(randomUUID(), {
     patientId: patient.id,
     ...fields,

@@ -3,7 +3,7 @@ import {
   ADDRESS,
   createDraft,
   createLogin,
-  createPatient,
+  saveNewPatient,
   describeContract,
   expectRefusal,
   placeOrder,
@@ -13,7 +13,7 @@ import {
 describeContract("patients", (context) => {
   test("a saved patient is normalized", async () => {
     const { clinician } = context;
-    const { id } = await createPatient(clinician, "  Maya   Okafor ");
+    const { id } = await saveNewPatient(clinician, "  Maya   Okafor ");
     expect(await clinician.api.getPatient(id)).toEqual({
       id,
       clinicId: clinician.user.clinicId,
@@ -27,7 +27,7 @@ describeContract("patients", (context) => {
   });
 
   test("an invalid field is named", async () => {
-    await expect(createPatient(context.clinician, " ")).rejects.toMatchObject({
+    await expect(saveNewPatient(context.clinician, " ")).rejects.toMatchObject({
       status: 422,
       details: { fields: { fullName: expect.any(String) } },
     });
@@ -36,7 +36,7 @@ describeContract("patients", (context) => {
   test("pages are sorted by name, ignoring case and accents", async () => {
     const { clinician } = context;
     for (const name of ["Zoe", "Émile", "adam"])
-      await createPatient(clinician, name);
+      await saveNewPatient(clinician, name);
     const firstPage = await clinician.api.listPatients({ limit: 2 });
     const secondPage = await clinician.api.listPatients({
       limit: 2,
@@ -54,15 +54,15 @@ describeContract("patients", (context) => {
 
   test("search ignores case and accents", async () => {
     const { clinician } = context;
-    const chloe = await createPatient(clinician, "Chloé O’Brien");
-    await createPatient(clinician, "Idris Bello");
+    const chloe = await saveNewPatient(clinician, "Chloé O’Brien");
+    await saveNewPatient(clinician, "Idris Bello");
     expect(
       (await clinician.api.listPatients({ text: "o'brien chloe" })).items,
     ).toEqual([chloe]);
   });
 
   test("another clinic cannot overwrite a patient", async () => {
-    const patient = await createPatient(context.clinician);
+    const patient = await saveNewPatient(context.clinician);
     const { api } = await signUpClinician(context.driver);
     await expectRefusal(
       api.savePatient(patient.id, patient),
