@@ -62,25 +62,35 @@ export const metrics = {
   wideBreakpoint: 900,
 } as const;
 
+const FONT_WEIGHTS = {
+  "Lexend-SemiBold": 600,
+  "Lexend-Bold": 700,
+  "SourceSans3-Regular": 400,
+  "SourceSans3-SemiBold": 600,
+  "SourceSans3-Bold": 700,
+} as const;
+
 const BROWSER_ROOT_FONT_PX = 16;
 
-/** Phones scale text by the system setting; browsers do so only for `rem` sizes. */
-function toScalableSize(points: number): number {
-  return Platform.OS === "web"
-    ? (`${points / BROWSER_ROOT_FONT_PX}rem` as unknown as number)
-    : points;
+/** React Native's types allow only numbers, but react-native-web passes any CSS length on. */
+function toRem(points: number): number {
+  return `${points / BROWSER_ROOT_FONT_PX}rem` as unknown as number;
 }
 
 function defineTextStyle(
-  fontFamily: string,
+  fontFamily: keyof typeof FONT_WEIGHTS,
   fontSize: number,
   lineHeight: number,
 ): TextStyle {
-  const fallback = Platform.OS === "web" ? ", system-ui, sans-serif" : "";
+  // Phones pick the face by its name, and a `fontWeight` would make them pick another.
+  if (Platform.OS !== "web") return { fontFamily, fontSize, lineHeight };
+
+  // Browsers apply the user's text size only to `rem` lengths.
   return {
-    fontFamily: fontFamily + fallback,
-    fontSize: toScalableSize(fontSize),
-    lineHeight: toScalableSize(lineHeight),
+    fontFamily: `${fontFamily}, system-ui, sans-serif`,
+    fontWeight: FONT_WEIGHTS[fontFamily],
+    fontSize: toRem(fontSize),
+    lineHeight: toRem(lineHeight),
   };
 }
 

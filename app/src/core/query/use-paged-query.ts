@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryMeta,
+  type StaleTime,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import type { AppQueryKey } from "./query-keys";
@@ -17,6 +18,7 @@ interface PagedQueryOptions<Item> {
   readonly fetchPage: (cursor: string | null) => Promise<Page<Item>>;
   readonly meta?: QueryMeta;
   readonly enabled?: boolean;
+  readonly staleTime?: StaleTime;
 }
 
 function flattenPages<Item>({
