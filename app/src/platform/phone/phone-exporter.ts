@@ -6,6 +6,7 @@ import {
 } from "@dr.pogodin/react-native-fs";
 import { saveDocuments } from "@react-native-documents/picker";
 import { viewDocument } from "@react-native-documents/viewer";
+import { Mutex } from "async-mutex";
 import { generatePDF } from "react-native-html-to-pdf";
 import type { ExportedFile, FileExporter } from "../../core/device";
 import { isCancellation } from "./document-cancellation";
@@ -42,38 +43,45 @@ async function copyForExport(file: ExportedFile): Promise<string> {
   return exportPath;
 }
 
+async function saveFile(file: ExportedFile): Promise<void> {
+  const exportPath = await copyForExport(file);
+  try {
+    const [{ error }] = await saveDocuments({
+      sourceUris: [convertPathToUri(exportPath)],
+      fileName: file.fileName,
+      mimeType: file.mime,
+      copy: true,
+    });
+    if (error) throw new Error(error);
+  } catch (error) {
+    if (!isCancellation(error)) throw error;
+  } finally {
+    await unlinkIfPresent(exportPath);
+  }
+}
+
+async function openFile(file: ExportedFile): Promise<void> {
+  const uri = convertPathToUri(await copyForExport(file));
+  await viewDocument({ uri, mimeType: file.mime });
+}
+
+/** Renders a PDF for the system's viewer, whose menu prints it. */
+async function printPage({ path, fileName }: ExportedFile): Promise<void> {
+  const html = await phoneFileStore.readText(path);
+  const { filePath } = await generatePDF({ html, ...PDF_PAGE });
+  const exportPath = await prepareExportPath(
+    `${fileName.replace(/\.html$/, "")}.pdf`,
+  );
+  await moveFile(filePath, exportPath);
+  const uri = convertPathToUri(exportPath);
+  await viewDocument({ uri, mimeType: "application/pdf" });
+}
+
+/** Exports share one directory, and the system shows one dialog at a time. */
+const exportMutex = new Mutex();
+
 export const phoneExporter: FileExporter = {
-  async saveFile(file) {
-    const exportPath = await copyForExport(file);
-    try {
-      const [{ error }] = await saveDocuments({
-        sourceUris: [convertPathToUri(exportPath)],
-        fileName: file.fileName,
-        mimeType: file.mime,
-        copy: true,
-      });
-      if (error) throw new Error(error);
-    } catch (error) {
-      if (!isCancellation(error)) throw error;
-    } finally {
-      await unlinkIfPresent(exportPath);
-    }
-  },
-
-  async openFile(file) {
-    const uri = convertPathToUri(await copyForExport(file));
-    await viewDocument({ uri, mimeType: file.mime });
-  },
-
-  /** Renders a PDF for the system's viewer, whose menu prints it. */
-  async printPage({ path, fileName }) {
-    const html = await phoneFileStore.readText(path);
-    const { filePath } = await generatePDF({ html, ...PDF_PAGE });
-    const exportPath = await prepareExportPath(
-      `${fileName.replace(/\.html$/, "")}.pdf`,
-    );
-    await moveFile(filePath, exportPath);
-    const uri = convertPathToUri(exportPath);
-    await viewDocument({ uri, mimeType: "application/pdf" });
-  },
+  saveFile: (file) => exportMutex.runExclusive(() => saveFile(file)),
+  openFile: (file) => exportMutex.runExclusive(() => openFile(file)),
+  printPage: (file) => exportMutex.runExclusive(() => printPage(file)),
 };
