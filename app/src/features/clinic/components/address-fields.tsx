@@ -45,6 +45,8 @@ interface AddressFieldsProps {
   readonly form: AddressForm;
   /** False for someone else's address, which the user's autofill would get wrong. */
   readonly isOwnAddress?: boolean;
+  /** Focuses the street address, the first field that is not prefilled. */
+  readonly autoFocus?: boolean;
   /** Receives the address as typed, after every change. */
   readonly onChange?: (address: Address) => void;
   /** Called on Enter in the last field. */
@@ -54,6 +56,7 @@ interface AddressFieldsProps {
 export function AddressFields({
   form,
   isOwnAddress = true,
+  autoFocus,
   onChange,
   onSubmit = () => Keyboard.dismiss(),
 }: AddressFieldsProps): ReactElement {
@@ -107,7 +110,7 @@ export function AddressFields({
   return (
     <>
       {renderTextField("recipient", bindNextField("line1"))}
-      {renderTextField("line1", bindNextField("line2"))}
+      {renderTextField("line1", { ...bindNextField("line2"), autoFocus })}
       {renderTextField("line2", bindNextField("city"))}
       {renderTextField("city", bindNextField("region"))}
       {renderTextField(

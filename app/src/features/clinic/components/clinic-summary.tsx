@@ -1,6 +1,7 @@
 import { formatAddressLines, type ClinicInput } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import {
   Card,
   Divider,
@@ -19,7 +20,7 @@ interface SummaryRowProps {
 function SummaryRow({ label, value, onEdit }: SummaryRowProps): ReactElement {
   const { t } = useTranslation(["clinic", "common"]);
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.row}>
       <LabeledValue label={label} value={value} style={layoutStyles.fill} />
       <TextButton
         label={t("common:edit")}
@@ -54,3 +55,5 @@ export function ClinicSummary({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ row: { alignItems: "flex-start" } });

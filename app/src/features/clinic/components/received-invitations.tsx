@@ -2,15 +2,11 @@ import type { ReceivedInvitation } from "@solewright/domain";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import {
-  AppText,
   Button,
   Card,
-  IconTile,
-  layoutStyles,
+  IconHeading,
   requestConfirmation,
-  Row,
 } from "../../../components";
 import { useCurrentUser } from "../../../core/auth/use-session";
 import {
@@ -41,17 +37,12 @@ function InvitationCard({
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={MailOpen} tone="success" />
-        <View style={layoutStyles.fill}>
-          <AppText variant="heading" headingLevel={2}>
-            {t("invitation.title", { team })}
-          </AppText>
-          <AppText variant="secondary" color="muted">
-            {t(`invitation.description.${invitation.role}`)}
-          </AppText>
-        </View>
-      </Row>
+      <IconHeading
+        icon={MailOpen}
+        tone="success"
+        title={t("invitation.title", { team })}
+        description={t(`invitation.description.${invitation.role}`)}
+      />
       <Button
         variant="outlined"
         isCompact

@@ -1,8 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Hospital from "lucide-react-native/icons/hospital";
 import Settings from "lucide-react-native/icons/settings";
-import Truck from "lucide-react-native/icons/truck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -10,7 +7,6 @@ import {
   bindEnterKey,
   Button,
   IconButton,
-  IconTile,
   layoutStyles,
   PageLayout,
   ScrollBody,
@@ -19,22 +15,19 @@ import {
   TopBar,
   useHardwareBack,
 } from "../../../components";
-import { useCurrentUser } from "../../../core/auth/use-session";
 import { describeError } from "../../../core/i18n/error-messages";
 import type { RootScreenProps } from "../../../core/routes";
 import { AddressFields } from "../components/address-fields";
 import { ClinicNameField } from "../components/clinic-name-field";
 import { ClinicSummary } from "../components/clinic-summary";
+import { InvitationHint } from "../components/invitation-hint";
 import { ReceivedInvitations } from "../components/received-invitations";
 import { SETUP_STEPS, useClinicSetup } from "../hooks/use-clinic-setup";
-
-const STEP_ICONS = { name: Hospital, address: Truck, confirm: CircleCheck };
 
 export function ClinicSetupScreen({
   navigation,
 }: RootScreenProps<"ClinicSetup">): ReactElement {
   const { t } = useTranslation(["clinic", "common"]);
-  const { email } = useCurrentUser();
   const setup = useClinicSetup();
   const { step, creationError, openStep, submitStep } = setup;
   const stepIndex = SETUP_STEPS.indexOf(step);
@@ -79,7 +72,6 @@ export function ClinicSetupScreen({
     >
       <ScrollBody key={step}>
         {step === "name" && <ReceivedInvitations />}
-        <IconTile icon={STEP_ICONS[step]} size={56} />
         <AppText variant="title" headingLevel={2}>
           {t(`setup.${step}.heading`)}
         </AppText>
@@ -90,13 +82,15 @@ export function ClinicSetupScreen({
               form={setup.nameForm}
               {...bindEnterKey("next", submitStep)}
             />
-            <AppText variant="secondary" color="muted">
-              {t("setup.joinHint", { email })}
-            </AppText>
+            <InvitationHint />
           </>
         )}
         {step === "address" && (
-          <AddressFields form={setup.addressForm} onSubmit={submitStep} />
+          <AddressFields
+            form={setup.addressForm}
+            autoFocus
+            onSubmit={submitStep}
+          />
         )}
         {step === "confirm" && (
           <ClinicSummary

@@ -13,12 +13,11 @@ import {
   layoutStyles,
   PageLayout,
   QueryContent,
-  requestConfirmation,
   Row,
   ScrollBody,
-  showFailure,
   StateMessage,
   TopBar,
+  useServerAction,
 } from "../../../components";
 import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import type { RootScreenProps } from "../../../core/routes";
@@ -31,17 +30,16 @@ import {
 
 function SavedTextCard({ id, text }: PrescriptionText): ReactElement {
   const { t } = useTranslation(["clinic", "common"]);
-  const isOnline = useIsOnline();
   const removal = useRemovePrescriptionText();
+  const { isBusy, runTask } = useServerAction();
 
-  async function removeIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function removeText(): void {
+    runTask(() => removal.mutateAsync(id), {
       title: t("texts.removeTitle"),
       message: t("texts.removeMessage"),
       confirmLabel: t("common:remove"),
       isDestructive: true,
     });
-    if (isConfirmed) await removal.mutateAsync(id).catch(showFailure);
   }
 
   return (
@@ -52,8 +50,8 @@ function SavedTextCard({ id, text }: PrescriptionText): ReactElement {
       <IconButton
         icon={Trash}
         label={t("texts.remove")}
-        disabled={!isOnline || removal.isPending}
-        onPress={() => void removeIfConfirmed()}
+        disabled={isBusy}
+        onPress={removeText}
       />
     </Row>
   );

@@ -5,7 +5,7 @@ import {
   type PatientFields,
 } from "@solewright/domain";
 import type { ReactElement } from "react";
-import { useForm, useWatch, type Control } from "react-hook-form";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { InferType } from "yup";
 import {
@@ -39,14 +39,21 @@ interface PatientFormSheetProps {
   readonly onClose: () => void;
 }
 
+/** A component of its own, so that the fields register, and get error focus, in visual order. */
 function BirthDateField({
-  control,
+  form,
 }: {
-  readonly control: Control<InferType<typeof formSchema>>;
+  readonly form: UseFormReturn<InferType<typeof formSchema>>;
 }): ReactElement {
   const { t } = useTranslation("patients");
-  const field = useFormField({ control, name: "dateOfBirth" });
-  return <DateField label={t("fields.dateOfBirth")} {...field} />;
+  const field = useFormField({ control: form.control, name: "dateOfBirth" });
+  return (
+    <DateField
+      label={t("fields.dateOfBirth")}
+      onSubmitEditing={() => form.setFocus("phone")}
+      {...field}
+    />
+  );
 }
 
 export function PatientFormSheet({
@@ -95,7 +102,7 @@ export function PatientFormSheet({
         autoFocus={!patient}
         {...bindEnterKey("next", () => form.setFocus("dateOfBirth"))}
       />
-      <BirthDateField control={control} />
+      <BirthDateField form={form} />
       {duplicate && (
         <Notice
           tone="warning"

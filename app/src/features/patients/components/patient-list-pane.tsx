@@ -79,12 +79,6 @@ export function PatientListPane({
         query={query}
         items={patients}
         extraData={selectedId}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({
-            offset: index * averageItemLength,
-            animated: false,
-          })
-        }
         header={
           (isSearching || patients.length > 0) && (
             <Button variant="outlined" isCompact {...addButtonProps} />

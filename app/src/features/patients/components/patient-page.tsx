@@ -1,4 +1,5 @@
 import { hasErrorCode } from "@solewright/domain";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,8 @@ import { StyleSheet } from "react-native";
 import {
   AppText,
   Button,
+  Card,
+  IconHeading,
   layoutStyles,
   PageLayout,
   QueryContent,
@@ -88,7 +91,16 @@ export function PatientPage({
                 </AppText>
               </>
             }
-            empty={<AppText color="muted">{t("page.noOrders")}</AppText>}
+            empty={
+              <Card>
+                <IconHeading
+                  icon={ClipboardList}
+                  tone="neutral"
+                  title={t("page.noOrdersTitle")}
+                  description={t("page.noOrdersMessage")}
+                />
+              </Card>
+            }
           />
         )}
       </QueryContent>

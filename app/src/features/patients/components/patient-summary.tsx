@@ -66,9 +66,9 @@ export function PatientSummary({
 
   return (
     <>
-      <Row gap="lg" style={styles.identity}>
+      <Row wraps gap="lg" style={styles.identity}>
         <InitialsAvatar name={patient.fullName} size={64} />
-        <View style={layoutStyles.fill}>
+        <View style={styles.name}>
           <AppText variant="title" headingLevel={2}>
             {patient.fullName}
           </AppText>
@@ -100,5 +100,7 @@ export function PatientSummary({
 
 const styles = StyleSheet.create({
   identity: { marginBottom: space.xs },
+  // A name that does not fit beside the avatar moves below it.
+  name: { maxWidth: "100%" },
   actions: { marginVertical: -space.sm },
 });

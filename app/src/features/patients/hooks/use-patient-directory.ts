@@ -13,6 +13,8 @@ function useDirectoryQuery(enabled: boolean): PagedQuery<Patient> {
     fetchPage: (cursor) =>
       api.listPatients({ cursor, limit: LIMITS.maxPageSize }),
     enabled,
+    // The live connection already invalidates it on each return to the foreground.
+    staleTime: Infinity,
   });
 }
 

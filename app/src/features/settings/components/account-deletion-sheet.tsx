@@ -1,17 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
-import type { LucideIcon } from "lucide-react-native";
 import Archive from "lucide-react-native/icons/archive";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import {
-  AppText,
   Button,
-  IconTile,
+  IconHeading,
   layoutStyles,
   requestConfirmation,
-  Row,
   Sheet,
   SubmissionNotice,
   TextButton,
@@ -20,35 +16,8 @@ import { useAppServices } from "../../../core/app-services";
 import { useCurrentUser, useSession } from "../../../core/auth/use-session";
 import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import { describeError } from "../../../core/i18n/error-messages";
-import type { Tone } from "../../../theme/tokens";
 import { useOpenPrivacyPage } from "../../sign-in";
 import { useUnsentWorkWarning } from "../hooks/use-unsent-work-warning";
-
-interface ConsequenceProps {
-  readonly icon: LucideIcon;
-  readonly tone: Tone;
-  readonly title: string;
-  readonly description: string;
-}
-
-function Consequence({
-  icon,
-  tone,
-  title,
-  description,
-}: ConsequenceProps): ReactElement {
-  return (
-    <Row gap="md" style={styles.consequence}>
-      <IconTile icon={icon} tone={tone} size={40} />
-      <View style={layoutStyles.fill}>
-        <AppText variant="heading" headingLevel={3}>
-          {title}
-        </AppText>
-        <AppText color="muted">{description}</AppText>
-      </View>
-    </Row>
-  );
-}
 
 export function AccountDeletionSheet({
   onClose,
@@ -100,13 +69,13 @@ export function AccountDeletionSheet({
         </>
       }
     >
-      <Consequence
+      <IconHeading
         icon={Trash}
         tone="danger"
         title={t("deletion.deletedTitle")}
         description={t(`deletion.deleted.${role}`)}
       />
-      <Consequence
+      <IconHeading
         icon={Archive}
         tone="neutral"
         title={t("deletion.retainedTitle")}
@@ -120,5 +89,3 @@ export function AccountDeletionSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ consequence: { alignItems: "flex-start" } });

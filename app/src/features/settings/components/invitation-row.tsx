@@ -9,13 +9,11 @@ import {
   IconButton,
   IconTile,
   layoutStyles,
-  requestConfirmation,
   Row,
-  showFailure,
+  useServerAction,
 } from "../../../components";
-import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import { formatDayAndMonth } from "../../../core/i18n/date-formats";
-import { useTeamMutation } from "../hooks/use-team";
+import { useChangeTeam } from "../hooks/use-team";
 
 export function InvitationRow({
   invitation,
@@ -24,18 +22,16 @@ export function InvitationRow({
 }): ReactElement {
   const { t } = useTranslation("settings");
   const { id, email, expiresAt } = invitation;
-  const isOnline = useIsOnline();
-  const mutation = useTeamMutation();
+  const changeTeam = useChangeTeam();
+  const { isBusy, runTask } = useServerAction();
 
-  async function withdrawIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function withdrawInvitation(): void {
+    runTask(() => changeTeam((api) => api.withdrawInvitation(id)), {
       title: t("withdraw.title"),
       message: t("withdraw.message", { email }),
       confirmLabel: t("withdraw.confirm"),
       isDestructive: true,
     });
-    if (isConfirmed)
-      await mutation.mutateAsync((api) => api.withdrawInvitation(id));
   }
 
   return (
@@ -50,8 +46,8 @@ export function InvitationRow({
       <IconButton
         icon={X}
         label={t("withdraw.action", { email })}
-        disabled={!isOnline || mutation.isPending}
-        onPress={() => void withdrawIfConfirmed().catch(showFailure)}
+        disabled={isBusy}
+        onPress={withdrawInvitation}
       />
     </Row>
   );

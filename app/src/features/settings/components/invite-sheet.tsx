@@ -11,7 +11,7 @@ import {
   showSuccess,
   useFormSubmission,
 } from "../../../components";
-import { useTeamMutation } from "../hooks/use-team";
+import { useChangeTeam } from "../hooks/use-team";
 
 export function InviteSheet({
   onClose,
@@ -19,14 +19,14 @@ export function InviteSheet({
   readonly onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation("settings");
-  const mutation = useTeamMutation();
+  const changeTeam = useChangeTeam();
   const form = useForm({
     resolver: yupResolver(emailInputSchema),
     mode: "onTouched",
     defaultValues: { email: "" },
   });
   const submission = useFormSubmission(form, async ({ email }) => {
-    await mutation.mutateAsync((api) => api.sendInvitation(email));
+    await changeTeam((api) => api.sendInvitation(email));
     onClose();
     showSuccess(t("invite.sent"));
   });

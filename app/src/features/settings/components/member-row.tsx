@@ -13,7 +13,6 @@ import {
   Row,
 } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
-import { useIsOnline } from "../../../core/connectivity/use-is-online";
 
 interface MemberRowProps {
   readonly member: TeamMember;
@@ -24,7 +23,6 @@ interface MemberRowProps {
 export function MemberRow({ member, onManage }: MemberRowProps): ReactElement {
   const { t } = useTranslation("settings");
   const { userId } = useSession();
-  const isOnline = useIsOnline();
   const name = member.displayName;
   return (
     <Row gap="md">
@@ -34,7 +32,12 @@ export function MemberRow({ member, onManage }: MemberRowProps): ReactElement {
           <AppText variant="bodyStrong">
             {member.id === userId ? t("team.self", { name }) : name}
           </AppText>
-          <AppText variant="secondary" color="muted">
+          <AppText
+            variant="secondary"
+            color="muted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {member.email}
           </AppText>
         </View>
@@ -44,7 +47,6 @@ export function MemberRow({ member, onManage }: MemberRowProps): ReactElement {
         <IconButton
           icon={Ellipsis}
           label={t("team.manage", { name })}
-          disabled={!isOnline}
           onPress={onManage}
         />
       )}

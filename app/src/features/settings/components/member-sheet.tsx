@@ -4,13 +4,13 @@ import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  AppText,
   Divider,
   MenuRow,
-  requestConfirmation,
   Sheet,
-  showFailure,
+  useServerAction,
 } from "../../../components";
-import { useTeamMutation } from "../hooks/use-team";
+import { useChangeTeam } from "../hooks/use-team";
 
 interface MemberSheetProps {
   readonly member: TeamMember;
@@ -23,40 +23,35 @@ export function MemberSheet({
   onClose,
 }: MemberSheetProps): ReactElement {
   const { t } = useTranslation("settings");
-  const mutation = useTeamMutation();
+  const changeTeam = useChangeTeam();
+  const { isBusy, runTask } = useServerAction();
   const name = member.displayName;
 
-  async function runIfConfirmed(
-    action: "transferOwnership" | "removeMember",
-  ): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestAction(action: "transferOwnership" | "removeMember"): void {
+    runTask(() => changeTeam((api) => api[action](member.id)).then(onClose), {
       title: t(`${action}.title`, { name }),
       message: t(`${action}.message`),
       confirmLabel: t(`${action}.confirm`),
       isDestructive: action === "removeMember",
     });
-    if (!isConfirmed) return;
-    mutation.mutate((api) => api[action](member.id), {
-      onSuccess: onClose,
-      onError: (error) => showFailure(error),
-    });
   }
 
   return (
     <Sheet title={name} onClose={onClose}>
+      <AppText color="muted">{member.email}</AppText>
       <MenuRow
         icon={Crown}
         title={t("transferOwnership.action")}
-        disabled={mutation.isPending}
-        onPress={() => void runIfConfirmed("transferOwnership")}
+        disabled={isBusy}
+        onPress={() => requestAction("transferOwnership")}
       />
       <Divider />
       <MenuRow
         icon={UserMinus}
         title={t("removeMember.action")}
         isDestructive
-        disabled={mutation.isPending}
-        onPress={() => void runIfConfirmed("removeMember")}
+        disabled={isBusy}
+        onPress={() => requestAction("removeMember")}
       />
     </Sheet>
   );

@@ -1,10 +1,5 @@
 import type { Team } from "@solewright/domain";
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { TeamApi } from "../../../core/api/solewright-api";
 import { useSession } from "../../../core/auth/use-session";
 import { refreshQueries } from "../../../core/query/query-client";
@@ -23,15 +18,16 @@ export function useTeam(): UseQueryResult<Team> {
   });
 }
 
-/** Runs the given request, then refetches the team: a refusal usually means that it was out of date. */
-export function useTeamMutation(): UseMutationResult<
-  unknown,
-  Error,
-  (api: TeamApi) => Promise<unknown>
-> {
+type TeamRequest = (api: TeamApi) => Promise<unknown>;
+
+/** The team is refetched after a refusal too, which usually means that it was out of date. */
+export function useChangeTeam(): (sendRequest: TeamRequest) => Promise<void> {
   const { api, queryClient } = useSession();
-  return useMutation({
-    mutationFn: (sendRequest) => sendRequest(api),
-    onSettled: () => void refreshQueries(queryClient, QUERY_KEY),
-  });
+  return async (sendRequest) => {
+    try {
+      await sendRequest(api);
+    } finally {
+      void refreshQueries(queryClient, QUERY_KEY);
+    }
+  };
 }

@@ -1,3 +1,4 @@
+import { PRODUCTS } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -7,15 +8,15 @@ import {
   BrandMark,
   FOOT_PATHS,
   LineArt,
+  ProductDrawing,
   Row,
-  useIsWide,
 } from "../../../components";
 import { colors, space } from "../../../theme/tokens";
 
 /** The part of the medial guide that holds the leg, the foot and the floor. */
 const FOOT_BOUNDS = { x: 12, y: 72, width: 276, height: 226 };
-const MAX_FOOT_HEIGHT = { narrow: 186, wide: 300 };
-const FOOT_TO_WINDOW_HEIGHT = { narrow: 0.22, wide: 0.38 };
+const MAX_HERO_FOOT_HEIGHT = 186;
+const MAX_PANEL_FOOT_HEIGHT = 340;
 
 function FadingFoot({ height }: { readonly height: number }): ReactElement {
   const { x, y, ...size } = FOOT_BOUNDS;
@@ -49,34 +50,68 @@ function FadingFoot({ height }: { readonly height: number }): ReactElement {
   );
 }
 
+/** Its tracking and scale limit keep the word on one line with large text. */
+function Wordmark(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText
+      variant="display"
+      color="onDark"
+      maxFontSizeMultiplier={1.5}
+      style={styles.wordmark}
+    >
+      {t("appName")}
+    </AppText>
+  );
+}
+
+function Tagline(): ReactElement {
+  const { t } = useTranslation("signIn");
+  return (
+    <AppText variant="lead" color="mutedOnDark">
+      {t("tagline")}
+    </AppText>
+  );
+}
+
+/** Above the form on a narrow screen. */
 export function BrandHero(): ReactElement {
-  const { t } = useTranslation(["signIn", "common"]);
-  const layout = useIsWide() ? "wide" : "narrow";
   const { height } = useWindowDimensions();
   return (
     <View style={styles.hero}>
       <Row style={styles.artwork}>
         <BrandMark size={60} />
         <View style={styles.foot}>
-          <FadingFoot
-            height={Math.min(
-              MAX_FOOT_HEIGHT[layout],
-              height * FOOT_TO_WINDOW_HEIGHT[layout],
-            )}
-          />
+          <FadingFoot height={Math.min(MAX_HERO_FOOT_HEIGHT, height * 0.22)} />
         </View>
       </Row>
-      <AppText
-        variant="display"
-        color="onDark"
-        allowFontScaling={false}
-        style={styles.wordmark}
-      >
-        {t("common:appName")}
-      </AppText>
-      <AppText variant="lead" color="mutedOnDark">
-        {t("tagline")}
-      </AppText>
+      <Wordmark />
+      <Tagline />
+    </View>
+  );
+}
+
+/** Beside the form on a wide screen. */
+export function BrandPanel(): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.panel}>
+      <FadingFoot height={Math.min(MAX_PANEL_FOOT_HEIGHT, height * 0.42)} />
+      <Row wraps gap="lg">
+        <BrandMark size={52} />
+        <Wordmark />
+      </Row>
+      <Tagline />
+      <Row gap="xl">
+        {PRODUCTS.map((product) => (
+          <ProductDrawing
+            key={product}
+            product={product}
+            size={72}
+            color={colors.guide}
+          />
+        ))}
+      </Row>
     </View>
   );
 }
@@ -97,7 +132,7 @@ const styles = StyleSheet.create({
   hero: { gap: space.xs, paddingBottom: space.xl },
   artwork: { marginBottom: space.md },
   foot: { flex: 1, marginRight: -space.md },
-  // The wordmark is a logo: at twice its size it would break mid-word.
-  wordmark: { fontSize: 32, lineHeight: 40 },
+  panel: { gap: space.lg },
+  wordmark: { letterSpacing: -1 },
   bar: { paddingVertical: space.md },
 });

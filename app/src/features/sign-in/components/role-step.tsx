@@ -6,15 +6,16 @@ import Hospital from "lucide-react-native/icons/hospital";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import {
   AppText,
   cardStyles,
   IconTile,
+  layoutStyles,
+  Row,
   TextButton,
   Touchable,
 } from "../../../components";
-import { colors, space, type Tone } from "../../../theme/tokens";
+import { colors, type Tone } from "../../../theme/tokens";
 import type { AccountChoice } from "../domain/account-choice";
 import { SignInLayout } from "./sign-in-layout";
 
@@ -36,32 +37,39 @@ function ChoiceCard({
   return (
     <Touchable
       onPress={onPress}
-      style={[cardStyles.surface, cardStyles.content, styles.card]}
+      style={[cardStyles.surface, cardStyles.content]}
     >
-      <IconTile icon={icon} tone={tone} size={52} />
-      <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText color="muted">{description}</AppText>
-      </View>
-      <ChevronRight size={20} color={colors.muted} />
+      <Row gap="md">
+        <IconTile icon={icon} tone={tone} />
+        <AppText variant="heading" style={layoutStyles.fill}>
+          {title}
+        </AppText>
+        <ChevronRight size={20} color={colors.muted} />
+      </Row>
+      <AppText color="muted">{description}</AppText>
     </Touchable>
   );
 }
 
 interface RoleStepProps {
+  readonly email: string;
   readonly invitations: readonly ReceivedInvitation[];
   readonly onChoose: (choice: AccountChoice) => void;
   readonly onChangeEmail: () => void;
 }
 
 export function RoleStep({
+  email,
   invitations,
   onChoose,
   onChangeEmail,
 }: RoleStepProps): ReactElement {
   const { t } = useTranslation(["signIn", "clinic"]);
   return (
-    <SignInLayout title={t("role.title")} description={t("role.description")}>
+    <SignInLayout
+      title={t("role.title")}
+      description={t("role.description", { email })}
+    >
       {invitations.map((invitation) => (
         <ChoiceCard
           key={invitation.id}
@@ -94,8 +102,3 @@ export function RoleStep({
     </SignInLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignItems: "center", flexDirection: "row" },
-  text: { flex: 1, gap: space.xs },
-});

@@ -11,7 +11,7 @@ import {
 } from "../../../components";
 import { useDevice } from "../../../core/device";
 import { colors, metrics, space } from "../../../theme/tokens";
-import { BrandBar, BrandHero } from "./brand-hero";
+import { BrandBar, BrandHero, BrandPanel } from "./brand-hero";
 
 interface SignInLayoutProps {
   readonly title: string;
@@ -40,7 +40,7 @@ export function SignInLayout({
       {isWide && (
         <View style={styles.heroPane}>
           <View style={styles.column}>
-            <BrandHero />
+            <BrandPanel />
           </View>
         </View>
       )}

@@ -91,6 +91,7 @@ export function VerificationSteps({
   if (!choice) {
     return (
       <RoleStep
+        email={email}
         invitations={newAddress.invitations}
         onChoose={setChoice}
         onChangeEmail={onChangeEmail}
