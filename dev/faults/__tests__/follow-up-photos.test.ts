@@ -96,6 +96,23 @@ it("deletes the uploaded photos of a discarded follow-up from the server", async
   });
 });
 
+it("leaves no photo behind after a kill during the removal of a sent item", async () => {
+  const { remove } = app.files;
+  const killed = createDeferred();
+  app.files.remove = (path) => {
+    if (!path.includes("/outbox/photos/")) return remove(path);
+    app.files.remove = remove;
+    killed.resolve(app.restart());
+    return new Promise(() => {});
+  };
+
+  await addFollowUp(app, orderId, "Rubs", ["heel"]);
+  await killed.promise;
+
+  expect(await fetchFollowUpLabels()).toEqual([["heel"]]);
+  expect(listUnsentFiles(app)).toEqual([]);
+});
+
 it("deletes a staged photo that is released without being queued", async () => {
   const photo = await stagePhoto(app, "unused");
 

@@ -39,7 +39,7 @@ export function startOutboxSender(
   dependencies: SyncDependencies,
   collection: RecordCollection<OutboxItem>,
 ): TaskRunner {
-  const { api, instances, queryClient, connectivity } = dependencies;
+  const { api, files, instances, queryClient, connectivity } = dependencies;
 
   async function sendFollowUp(
     { key, orderId, uploadedPhotoIds }: OutboxItem,
@@ -104,17 +104,23 @@ export function startOutboxSender(
     }
   }
 
-  async function removeSentItem({ key, orderId }: OutboxItem): Promise<void> {
-    const order = await api.getOrder(orderId).catch(ignoreRefusal);
+  /** The photos go first, so that a kill cannot leave them without their item. */
+  async function removeItem(item: OutboxItem): Promise<void> {
+    for (const { path } of listPhotos(item)) await files.remove(path);
+    collection.update(item.key, () => null);
+  }
+
+  async function removeSentItem(item: OutboxItem): Promise<void> {
+    const order = await api.getOrder(item.orderId).catch(ignoreRefusal);
     if (order) await cacheOrder(queryClient, order);
-    collection.update(key, () => null);
+    await removeItem(item);
   }
 
   /** Unattached photos count toward the order's file limit. */
   async function removeDiscardedItem(item: OutboxItem): Promise<void> {
     for (const { id } of listPhotos(item))
       await api.deleteMedia(id).catch(ignoreRefusal);
-    collection.update(item.key, () => null);
+    await removeItem(item);
   }
 
   /** Another tab may have advanced the item while this one waited for the lock. */
