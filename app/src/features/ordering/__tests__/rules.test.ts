@@ -149,6 +149,22 @@ describe("typed fields", () => {
     expect(findTextError(name, text)).toBe(expected);
   });
 
+  test("a size typed with its system's name selects that system", () => {
+    fc.assert(
+      fc.property(validSizeArbitrary, ({ system, size }) => {
+        for (const text of [
+          `${system} ${size}`,
+          `${size}${system.toLowerCase()}`,
+        ]) {
+          expect(createTextFieldEdit("shoeSize", text).fields).toMatchObject({
+            shoeSizeSystem: system,
+            shoeSize: size,
+          });
+        }
+      }),
+    );
+  });
+
   test("today is a valid needed-by date", () => {
     expect(
       findTextError("neededBy", toLocalIsoDate(new Date())),

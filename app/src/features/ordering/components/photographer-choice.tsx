@@ -12,6 +12,7 @@ import {
   OptionCard,
   Row,
 } from "../../../components";
+import { useSession } from "../../../core/auth/use-session";
 import { colors, radii, space } from "../../../theme/tokens";
 import { useStep } from "../hooks/use-step";
 import { StepBody } from "./step-body";
@@ -27,7 +28,8 @@ export function PhotographerQuestion({
   readonly onAnswer: () => void;
 }): ReactElement {
   const { t } = useTranslation("ordering");
-  const { draft, editDraft } = useStep();
+  const { drafts } = useSession();
+  const { draft } = useStep();
   return (
     <StepBody
       question={t("photographer.question")}
@@ -47,7 +49,8 @@ export function PhotographerQuestion({
             leading={<IconTile icon={ICONS[photographer]} size={56} />}
             isSelected={draft.wizard.photographer === photographer}
             onPress={() => {
-              editDraft({ wizard: { photographer } });
+              // Not `editDraft`: this answer alone is no reason to keep the draft.
+              drafts.updateDraft(draft.id, { wizard: { photographer } });
               onAnswer();
             }}
           />

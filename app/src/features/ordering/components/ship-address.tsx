@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   addressSchema,
   formatAddressLines,
@@ -7,50 +6,22 @@ import {
 } from "@solewright/domain";
 import Pencil from "lucide-react-native/icons/pencil";
 import Undo from "lucide-react-native/icons/undo-2";
-import {
-  useEffect,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-} from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText, Row, TextButton } from "../../../components";
-import { AddressFields, useAddressForm, useClinic } from "../../clinic";
+import { useClinic } from "../../clinic";
 import {
   getShipAddress,
   isSameAddress,
   setTypedAddress,
 } from "../domain/shipping";
 import { useStep } from "../hooks/use-step";
-
-interface AddressEditorProps extends Omit<
-  ComponentProps<typeof AddressFields>,
-  "form"
-> {
-  readonly initialAddress: Address;
-}
+import { AddressEditor } from "./address-editor";
 
 interface ShipAddressProps {
   readonly shipTo: ShipDestination;
   /** Called on Enter in the last field. */
   readonly onSubmit: () => void;
-}
-
-function AddressEditor({
-  initialAddress,
-  ...props
-}: AddressEditorProps): ReactElement {
-  const form = useAddressForm(initialAddress);
-  const { handleSubmit } = form;
-  const isFocused = useIsFocused();
-  const showsErrors = useStep().draft.wizard.wasSubmitAttempted && isFocused;
-
-  // A submitted form focuses its first invalid field and clears each error while typing.
-  useEffect(() => {
-    if (showsErrors) void handleSubmit(() => undefined)();
-  }, [handleSubmit, showsErrors]);
-
-  return <AddressFields form={form} {...props} />;
 }
 
 /** Shows a complete address as text that can be changed, and an incomplete one as a form. */
@@ -81,7 +52,7 @@ export function ShipAddress({
     <>
       {showsForm ? (
         <AddressEditor
-          initialAddress={address}
+          address={address}
           isOwnAddress={channel === "direct" || shipTo === "clinic"}
           onChange={changeAddress}
           onSubmit={onSubmit}

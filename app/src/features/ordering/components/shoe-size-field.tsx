@@ -9,6 +9,7 @@ import { useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
+  AppText,
   cardStyles,
   Chip,
   InlineError,
@@ -22,7 +23,11 @@ import {
 import { useSession } from "../../../core/auth/use-session";
 import { describeValidationError } from "../../../core/i18n/error-messages";
 import { metrics, space, textStyles } from "../../../theme/tokens";
-import { DEFAULT_SIZE_SYSTEM, stepShoeSize } from "../domain/shoe-size-input";
+import {
+  DEFAULT_SIZE_SYSTEM,
+  getSizeSystemFields,
+  stepShoeSize,
+} from "../domain/shoe-size-input";
 import { useStep } from "../hooks/use-step";
 import type { TextFieldsForm } from "../hooks/use-text-fields-form";
 import { FieldGroup } from "./field-group";
@@ -69,19 +74,16 @@ export function ShoeSizeField({
   } = useFormField({ control: form.control, name: "shoeSize" });
   const errorId = useId();
 
-  const { shoeSize, shoeSizeScale } = draft.fields;
+  const { shoeSize } = draft.fields;
   const system = draft.fields.shoeSizeSystem ?? DEFAULT_SIZE_SYSTEM;
   const error = formError ?? describeValidationError(errorKey);
 
   function changeSystem(shoeSizeSystem: ShoeSizeSystem): void {
-    editDraft({
-      fields: {
-        shoeSizeSystem,
-        shoeSizeScale: shoeSizeSystem === "EU" ? null : shoeSizeScale,
-      },
-    });
+    // Drops a typed system name, which would contradict the new choice.
+    if (shoeSize !== null) onChange(String(shoeSize));
+    editDraft({ fields: getSizeSystemFields(shoeSizeSystem) });
     preferencesStore.setState({ shoeSizeSystem });
-    void form.trigger("shoeSize");
+    input.onBlur();
   }
 
   return (
@@ -113,12 +115,18 @@ export function ShoeSizeField({
             placeholder={t("details.sizePlaceholder")}
             inputMode="decimal"
             autoComplete="off"
-            selectTextOnFocus
             style={[styles.input, input.value !== "" && styles.figure]}
           />
         </Stepper>
       </Row>
-      <InlineError id={errorId} message={error} />
+      {/* The hint holds the error's line, so that an error on blur moves nothing under a finger. */}
+      {error ? (
+        <InlineError id={errorId} message={error} />
+      ) : (
+        <AppText variant="secondary" color="muted">
+          {t("details.sizeHint")}
+        </AppText>
+      )}
       {system !== "EU" && <SizeScaleChips />}
     </FieldGroup>
   );

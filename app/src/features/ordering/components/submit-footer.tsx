@@ -2,7 +2,13 @@ import Send from "lucide-react-native/icons/send";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, layoutStyles } from "../../../components";
+import {
+  AppText,
+  Button,
+  layoutStyles,
+  Row,
+  TextButton,
+} from "../../../components";
 import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import { useUploadSummary, type UploadSummary } from "../../../core/drafts";
 import { colors, radii, space } from "../../../theme/tokens";
@@ -13,14 +19,22 @@ function UploadProgress({
   doneCount,
   fileCount,
   failedCount,
-}: UploadSummary): ReactElement {
-  const { t } = useTranslation("ordering");
+  onCancel,
+}: UploadSummary & { readonly onCancel: () => void }): ReactElement {
+  const { t } = useTranslation(["ordering", "common"]);
   const label = t("submit.uploadProgress", { doneCount, fileCount });
   return (
     <View style={styles.progress}>
-      <AppText variant="bodyStrong" aria-live="polite">
-        {label}
-      </AppText>
+      <Row gap="md">
+        <AppText
+          variant="bodyStrong"
+          aria-live="polite"
+          style={layoutStyles.fill}
+        >
+          {label}
+        </AppText>
+        <TextButton label={t("common:cancel")} onPress={onCancel} />
+      </Row>
       <View
         accessible
         role="progressbar"
@@ -46,21 +60,14 @@ export function SubmitFooter({
   submitOrder,
   cancelSubmit,
 }: OrderSubmit): ReactElement {
-  const { t } = useTranslation(["ordering", "common"]);
+  const { t } = useTranslation("ordering");
   const uploads = useUploadSummary(useStep().draft.id);
   const isOnline = useIsOnline();
   const isWaiting = isSubmitting && uploads.doneCount < uploads.fileCount;
 
   return (
     <>
-      {isWaiting && <UploadProgress {...uploads} />}
-      {isWaiting && (
-        <Button
-          variant="outlined"
-          label={t("common:cancel")}
-          onPress={cancelSubmit}
-        />
-      )}
+      {isWaiting && <UploadProgress {...uploads} onCancel={cancelSubmit} />}
       <Button
         icon={Send}
         label={t(isSubmitting ? "submit.busy" : "submit.action")}
@@ -74,7 +81,7 @@ export function SubmitFooter({
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: space.xs, width: "100%" },
+  progress: { gap: space.xs, marginTop: -space.sm, width: "100%" },
   track: {
     backgroundColor: colors.cardOutline,
     borderRadius: radii.round,

@@ -51,7 +51,7 @@ export function findDraftErrors(
 }
 
 /** `path` is a photo slot or a field path such as `shipAddress.city`. */
-function getStepOfPath(path: string): DraftStep {
+export function getStepOfPath(path: string): DraftStep {
   if (GUIDED_SLOTS.some((slot) => slot === path)) return "photos";
   return STEPS_BY_FIELD[path.split(/[.[]/)[0] as keyof OrderFields];
 }

@@ -2,6 +2,8 @@ import {
   parseDecimal,
   SHOE_SIZE_RANGES,
   SHOE_SIZE_STEP,
+  SHOE_SIZE_SYSTEMS,
+  type OrderFields,
   type ShoeSizeSystem,
 } from "@solewright/domain";
 
@@ -14,6 +16,30 @@ const STARTING_SIZES: Readonly<Record<ShoeSizeSystem, number>> = {
   US: 8,
 };
 
+const SYSTEM_NAME_PATTERN = /EUR?|UK|US/i;
+
+/** Reads a size such as `42,5`, or `UK 8`, which also selects its system. */
+export function parseShoeSize(
+  text: string,
+): Pick<OrderFields, "shoeSize"> & Partial<OrderFields> {
+  const system = SHOE_SIZE_SYSTEMS.find((name) =>
+    text.toUpperCase().includes(name),
+  );
+  return {
+    shoeSize: parseDecimal(text.replace(SYSTEM_NAME_PATTERN, "")),
+    ...(system && getSizeSystemFields(system)),
+  };
+}
+
+/** EU sizes have no men's, women's or child's scale. */
+export function getSizeSystemFields(
+  shoeSizeSystem: ShoeSizeSystem,
+): Partial<OrderFields> {
+  return shoeSizeSystem === "EU"
+    ? { shoeSizeSystem, shoeSizeScale: null }
+    : { shoeSizeSystem };
+}
+
 /** The next valid size from the typed `text` in `direction`. */
 export function stepShoeSize(
   system: ShoeSizeSystem,
@@ -21,7 +47,7 @@ export function stepShoeSize(
   direction: 1 | -1,
 ): number {
   const { min, max } = SHOE_SIZE_RANGES[system];
-  const size = parseDecimal(text);
+  const size = parseShoeSize(text).shoeSize;
   if (size === null || size < min || size > max) return STARTING_SIZES[system];
 
   const round = direction === 1 ? Math.floor : Math.ceil;

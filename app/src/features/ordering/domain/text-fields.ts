@@ -1,5 +1,6 @@
 import { parseDecimal } from "@solewright/domain";
 import type { Draft, DraftEdit } from "../../../core/drafts";
+import { parseShoeSize } from "./shoe-size-input";
 
 export const TEXT_FIELD_NAMES = [
   "shoeSize",
@@ -33,7 +34,7 @@ export function createTextFieldEdit(
   switch (name) {
     case "shoeSize":
       return {
-        fields: { shoeSize: parseDecimal(text) },
+        fields: parseShoeSize(text),
         wizard: { shoeSizeText: text },
       };
     case "weightKg":

@@ -5,20 +5,26 @@ import {
   showFailure,
   showSuccess,
 } from "../../../components";
+import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import { useClinic, useUpdateClinic } from "../../clinic";
 import { isSameAddress } from "../domain/shipping";
 import { useStep } from "./use-step";
 
-/** Returns a function that asks "Save as default?" once for each changed, complete clinic address. */
+/**
+ * Returns a function that asks "Save as default?" once for each changed, complete clinic
+ * address. Submit calls it too, for a Shipping step that was left offline or by Back.
+ */
 export function useDefaultAddressPrompt(): () => Promise<void> {
   const { t } = useTranslation("ordering");
   const { draft, editDraft } = useStep();
+  const isOnline = useIsOnline();
   const clinic = useClinic().data;
   const { mutateAsync: updateClinic } = useUpdateClinic();
 
   return async () => {
     const { shipTo, shipAddress } = draft.fields;
     if (
+      !isOnline ||
       shipTo !== "clinic" ||
       !clinic ||
       !addressSchema.isValidSync(shipAddress)

@@ -6,6 +6,7 @@ import { dismissSnackbar, showSnackbar } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
 import { useFilledKinds, type Draft } from "../../../core/drafts";
 import { findDraftErrors } from "../domain/draft-errors";
+import { useDefaultAddressPrompt } from "./use-default-address-prompt";
 import { useStep } from "./use-step";
 
 const SUBMIT_MUTATION_KEY = ["submit-draft"];
@@ -32,12 +33,14 @@ export function useOrderSubmit(onFailure: () => void): OrderSubmit {
   const { drafts } = useSession();
   const { channel, draft, editDraft } = useStep();
   const mediaKinds = useFilledKinds(draft.id);
+  const promptForDefaultAddress = useDefaultAddressPrompt();
   const controllerRef = useRef<AbortController>(null);
 
   const { mutate, isPending, error } = useMutation({
     mutationKey: SUBMIT_MUTATION_KEY,
     async mutationFn(signal: AbortSignal) {
       try {
+        await promptForDefaultAddress();
         await drafts.submitDraft(draft.id, signal);
       } catch (submitError) {
         // `DraftNotices` explains a problem of the draft itself.

@@ -1,7 +1,7 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useForm, type FieldErrors, type UseFormReturn } from "react-hook-form";
 import { useSession } from "../../../core/auth/use-session";
-import { findDraftErrors } from "../domain/draft-errors";
+import { findDraftErrors, getStepOfPath } from "../domain/draft-errors";
 import {
   createTextFieldEdit,
   getTextFieldValues,
@@ -14,12 +14,52 @@ import { useStep } from "./use-step";
 export type TextFieldsForm = UseFormReturn<TextFieldValues>;
 
 /**
- * A form over the typed fields that autosaves every change. Values never flow back
- * from the draft, because rewriting an input interrupts dictation.
+ * Saves each change to the draft and shows changes from another browser tab. Only a
+ * differing value is copied either way, because rewriting an input interrupts dictation.
  */
+function useDraftBinding({
+  subscribe,
+  getValues,
+  setValue,
+}: TextFieldsForm): void {
+  const { drafts } = useSession();
+  const { draft, editDraft } = useStep();
+  const draftId = draft.id;
+
+  useEffect(() => {
+    function listDifferences(): [TextFieldName, string][] {
+      const currentDraft = drafts.getDraft(draftId);
+      if (!currentDraft) return [];
+      const draftValues = getTextFieldValues(currentDraft);
+      return TEXT_FIELD_NAMES.filter(
+        (name) => draftValues[name] !== getValues(name),
+      ).map((name) => [name, draftValues[name]]);
+    }
+
+    const unsubscribeFromForm = subscribe({
+      formState: { values: true },
+      callback({ name: changedName }) {
+        for (const [name] of listDifferences()) {
+          if (name === changedName)
+            editDraft(createTextFieldEdit(name, getValues(name)));
+        }
+      },
+    });
+    const unsubscribeFromDraft = drafts.store.subscribe(() => {
+      for (const [name, draftValue] of listDifferences())
+        setValue(name, draftValue);
+    });
+    return () => {
+      unsubscribeFromForm();
+      unsubscribeFromDraft();
+    };
+  }, [draftId, drafts, editDraft, getValues, setValue, subscribe]);
+}
+
+/** An autosaving form over the draft's typed fields. */
 export function useTextFieldsForm(): TextFieldsForm {
   const { drafts } = useSession();
-  const { channel, draft, editDraft } = useStep();
+  const { channel, draft, step, isEditing } = useStep();
 
   /** Reports wrong values only: an empty field is not an error before Submit. */
   function findFieldErrors(
@@ -47,19 +87,17 @@ export function useTextFieldsForm(): TextFieldsForm {
     resolver: (values) => ({ values: {}, errors: findFieldErrors(values) }),
   });
 
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ name, values }) {
-          const fieldName = name as TextFieldName | undefined;
-          if (fieldName)
-            editDraft(createTextFieldEdit(fieldName, values[fieldName]));
-        },
-      }),
-    [editDraft, subscribe],
-  );
+  useDraftBinding(form);
+
+  const focusFirstInvalidField = useEffectEvent(() => {
+    if (!isEditing || !draft.wizard.wasSubmitAttempted) return;
+    const errors = findDraftErrors(channel, draft, []);
+    const invalidName = TEXT_FIELD_NAMES.find(
+      (name) => errors[name] && getStepOfPath(name) === step,
+    );
+    if (invalidName) form.setFocus(invalidName);
+  });
+  useEffect(() => focusFirstInvalidField(), []);
 
   return form;
 }

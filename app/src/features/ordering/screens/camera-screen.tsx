@@ -27,20 +27,21 @@ export function WizardCameraScreen({
     if (navigation.getState().index > 0) navigation.goBack();
     else navigation.replace("Step", { draftId, step: draft.step });
   };
-  // A clinician saves a tap by going straight on. A patient first sees all six photos together.
-  const opensNextStep =
-    channel === "clinic" && draft.step === "photos" && fillsGuidedSlots;
+  const finishRun = (): void => {
+    // A clinician saves a tap by going straight on. A patient first sees all six photos together.
+    const opensNextStep =
+      channel === "clinic" && draft.step === "photos" && fillsGuidedSlots;
+    if (opensNextStep && navigation.isFocused())
+      navigation.replace("Step", { draftId, step: "scan" });
+    else closeCamera();
+  };
 
   return (
     <DraftCamera
       draftId={draftId}
       initialSlot={initialSlot}
       onClose={closeCamera}
-      onFinish={
-        opensNextStep
-          ? () => navigation.replace("Step", { draftId, step: "scan" })
-          : closeCamera
-      }
+      onFinish={finishRun}
     />
   );
 }

@@ -7,7 +7,7 @@ import {
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { FormTextField, Notice } from "../../../components";
 import { describeValidationError } from "../../../core/i18n/error-messages";
 import { NextButton } from "../components/next-button";
@@ -17,10 +17,15 @@ import { StepLayout } from "../components/step-layout";
 import { useStep, useVisibleErrors } from "../hooks/use-step";
 import { useTextFieldsForm } from "../hooks/use-text-fields-form";
 
+/** The whole field fits above the keyboard. Longer text scrolls inside it. */
+const INPUT_HEIGHTS = { short: 116, tall: 192 };
+const TALL_WINDOW_HEIGHT = 740;
+
 export function PrescriptionStep(): ReactElement {
   const { t } = useTranslation("ordering");
   const { channel, draft } = useStep();
   const form = useTextFieldsForm();
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const { prescription } = draft.fields;
   // Text over the limit is reported at once, not on blur.
   const errorKey =
@@ -49,7 +54,9 @@ export function PrescriptionStep(): ReactElement {
           error={describeValidationError(errorKey)}
           characterLimit={LIMITS.noteLength}
           multiline
-          style={styles.input}
+          style={{
+            height: isTallWindow ? INPUT_HEIGHTS.tall : INPUT_HEIGHTS.short,
+          }}
         />
         <Notice
           tone="action"
@@ -63,6 +70,3 @@ export function PrescriptionStep(): ReactElement {
     </StepLayout>
   );
 }
-
-// Longer text scrolls inside the field, which keeps the caret above a small phone's keyboard.
-const styles = StyleSheet.create({ input: { height: 168 } });
