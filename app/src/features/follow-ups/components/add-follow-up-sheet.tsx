@@ -76,7 +76,7 @@ export function AddFollowUpSheet({
       canSaveOffline
       onClose={onClose}
     >
-      <AppText color="muted">{`${order.patientName} · ${order.number}`}</AppText>
+      <AppText color="muted">{`${order.number} · ${order.patientName}`}</AppText>
       <FormTextField
         control={form.control}
         name="note"

@@ -8,6 +8,7 @@ import { FollowUpEntry } from "./follow-up-entry";
 
 interface FollowUpsCardProps {
   readonly order: OrderDetail;
+  readonly hasQueuedFollowUp: boolean;
   readonly onOpenPhoto: (mediaId: string) => void;
   readonly onDelete: (followUpId: string) => void;
   /** Given while a follow-up that arrived after the order was opened is unread. */
@@ -18,6 +19,7 @@ interface FollowUpsCardProps {
 
 export function FollowUpsCard({
   order,
+  hasQueuedFollowUp,
   onOpenPhoto,
   onDelete,
   onMarkRead,
@@ -28,7 +30,7 @@ export function FollowUpsCard({
 
   return (
     <Card title={t("title")} role="region" aria-label={t("title")}>
-      {order.followUps.length === 0 && (
+      {order.followUps.length === 0 && !hasQueuedFollowUp && (
         <AppText color="muted">
           {user.role === "manufacturer" ? t("noneForLab") : t("none")}
         </AppText>

@@ -44,19 +44,3 @@ export function LabHeader(): ReactElement {
     </Row>
   );
 }
-
-/** On a phone, `LabHeader` carries the title instead. */
-export function QueueTitle(): ReactElement | null {
-  const { t } = useTranslation("lab");
-  if (!useIsWide()) return null;
-  return (
-    <Row wraps isSpread>
-      <AppText variant="title" headingLevel={1}>
-        {t("title")}
-      </AppText>
-      <AppText variant="secondary" color="muted">
-        {t("oldestFirst")}
-      </AppText>
-    </Row>
-  );
-}

@@ -26,7 +26,9 @@ export const QueueRow = memo(function QueueRow({
       <OrderStatusLine
         order={order}
         text={joinParts([order.number, order.clinicName ?? t("direct")])}
-        shortText={order.number ?? ""}
+        // One line, so that a mark which arrives live does not move the rows below.
+        maxLineCount={1}
+        shortText={order.hasUnreadFollowUp ? "" : (order.number ?? "")}
       />
     </PersonRow>
   );

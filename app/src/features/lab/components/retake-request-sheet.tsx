@@ -1,5 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { retakeRequestSchema } from "@solewright/domain";
+import { LIMITS, retakeRequestSchema } from "@solewright/domain";
 import { useState, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,6 +13,7 @@ import {
 } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
 import { describeValidationError } from "../../../core/i18n/error-messages";
+import { useRemainingFileCount } from "../../follow-ups";
 import { joinParts, type OrderOverlayProps } from "../../orders";
 import { SlotPicker } from "./slot-picker";
 
@@ -20,8 +21,9 @@ export function RetakeRequestSheet({
   order,
   onClose,
 }: OrderOverlayProps): ReactElement {
-  const { t } = useTranslation("lab");
+  const { t } = useTranslation(["lab", "followUps"]);
   const { outbox } = useSession();
+  const remainingFileCount = useRemainingFileCount(order);
   const [id] = useState(() => createUuid());
   const form = useForm({
     resolver: yupResolver(retakeRequestSchema),
@@ -51,11 +53,16 @@ export function RetakeRequestSheet({
       onClose={onClose}
     >
       <AppText color="muted">
-        {joinParts([order.patientName, order.number])}
+        {joinParts([order.number, order.patientName])}
       </AppText>
       <SlotPicker
         order={order}
         label={t("retake.slots")}
+        hint={
+          remainingFileCount < LIMITS.photosPerFollowUp
+            ? t("followUps:form.filesLeft", { count: remainingFileCount })
+            : undefined
+        }
         value={field.value ?? []}
         error={describeValidationError(fieldState.error?.message)}
         onChange={field.onChange}

@@ -6,54 +6,28 @@ import type { RootScreenProps } from "../../../core/routes";
 import {
   EmptySearchMessage,
   OrderBrowser,
-  OrderSearchControls,
   SelectableOrderList,
   useOrderSearch,
 } from "../../orders";
-import { LabHeader, QueueTitle } from "../components/lab-header";
+import { LabHeader } from "../components/lab-header";
 import { LabOrderView } from "../components/lab-order-view";
+import { QueueControls } from "../components/queue-controls";
 import { QueueRow } from "../components/queue-row";
-
-const COUNTED_FILTER_NAMES = [
-  "open",
-  "unread",
-  "submitted",
-  "in_production",
-] as const;
-const FILTER_NAMES = [
-  ...COUNTED_FILTER_NAMES,
-  "shipped",
-  "delivered",
-  "cancelled",
-  "all",
-] as const;
 
 function LabDesk({ onBack }: { readonly onBack?: () => void }): ReactElement {
   const { t } = useTranslation("lab");
   const search = useOrderSearch("open");
-  const isDefaultList = search.filterName === "open" && search.text === "";
 
   return (
     <OrderBrowser
       header={<LabHeader />}
-      controls={
-        <>
-          <QueueTitle />
-          <OrderSearchControls
-            search={search}
-            searchLabel={t("search")}
-            filterNames={FILTER_NAMES}
-            countedFilterNames={COUNTED_FILTER_NAMES}
-          />
-        </>
-      }
+      controls={<QueueControls search={search} />}
       list={
         <SelectableOrderList
-          query={search.query}
-          listKey={search.listKey}
+          listing={search}
           RowComponent={QueueRow}
           empty={
-            isDefaultList ? (
+            search.isInitialList ? (
               <StateMessage
                 icon={Inbox}
                 title={t("empty.title")}

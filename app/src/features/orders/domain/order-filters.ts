@@ -12,6 +12,7 @@ import { i18n } from "../../../core/i18n/i18n";
 import { formatStatus } from "./order-formats";
 
 export type FilterName = "all" | "open" | "unread" | PlacedStatus;
+export type CountsByFilter = Readonly<Partial<Record<FilterName, number>>>;
 
 export function toOrderFilter(filterName: FilterName): OrderFilter {
   switch (filterName) {
@@ -38,7 +39,7 @@ export function getCountsByFilter({
   submitted,
   inProduction,
   unread,
-}: OrderCounts): Partial<Record<FilterName, number>> {
+}: OrderCounts): CountsByFilter {
   return {
     open: submitted + inProduction,
     submitted,

@@ -2,7 +2,6 @@ import {
   LIMITS,
   type LabProfile,
   type Order,
-  type OrderCounts,
   type OrderDetail,
   type OrderFilter,
 } from "@solewright/domain";
@@ -17,6 +16,10 @@ import {
   usePagedQuery,
   type PagedQuery,
 } from "../../../core/query/use-paged-query";
+import {
+  getCountsByFilter,
+  type CountsByFilter,
+} from "../domain/order-filters";
 
 type OrderQueryOptions = ReturnType<typeof queryOptions<OrderDetail>>;
 
@@ -34,9 +37,13 @@ export function useOrderDetail(orderId: string): UseQueryResult<OrderDetail> {
   return useQuery(getOrderQueryOptions(useSession().api, orderId));
 }
 
-export function useOrderList(filter: OrderFilter): PagedQuery<Order> {
+export function useOrderList(
+  filter: OrderFilter,
+  { enabled = true } = {},
+): PagedQuery<Order> {
   const { api } = useSession();
   return usePagedQuery({
+    enabled,
     queryKey: ["order-list", filter],
     // A live event refetches every loaded page in turn, so later pages are large.
     fetchPage: (cursor) =>
@@ -53,12 +60,14 @@ export function usePatientOrders(patientId: string): PagedQuery<Order> {
   return useOrderList({ patientId });
 }
 
-export function useOrderCounts(): UseQueryResult<OrderCounts> {
+/** Empty until the counts have loaded. */
+export function useOrderCounts(): CountsByFilter {
   const { api } = useSession();
-  return useQuery({
+  const { data: counts } = useQuery({
     queryKey: ["order-counts"],
     queryFn: () => api.getOrderCounts(),
   });
+  return counts ? getCountsByFilter(counts) : {};
 }
 
 export function useLabProfile(): UseQueryResult<LabProfile> {

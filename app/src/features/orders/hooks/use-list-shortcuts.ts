@@ -1,25 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 import type { FlatList, View } from "react-native";
-import { useIsOverlayOpen, useIsWide } from "../../../components";
-import { useDevice } from "../../../core/device";
-
-const INDEX_STEPS_BY_KEY: Readonly<Partial<Record<string, number>>> = {
-  ArrowDown: 1,
-  ArrowUp: -1,
-};
-
-/** Reports key presses while the screen is focused and uncovered. `handleKey` returns true to consume the key. */
-export function useShortcut(handleKey: (key: string) => boolean): void {
-  const { keyboard } = useDevice();
-  const isCovered = useIsOverlayOpen();
-  const isEnabled = useIsFocused() && !isCovered;
-  const handleLatestKey = useEffectEvent(handleKey);
-
-  useEffect(() => {
-    if (isEnabled) return keyboard.onShortcut((key) => handleLatestKey(key));
-  }, [keyboard, isEnabled]);
-}
+import { useIsWide } from "../../../components";
+import { useShortcut } from "./use-shortcut";
 
 interface ListShortcutOptions<Item> {
   readonly items: readonly Item[] | undefined;
@@ -33,36 +15,40 @@ interface ListShortcutRefs<Item> {
   readonly selectedRowRef: RefObject<View | null>;
 }
 
-/** On a wide screen, the arrow keys move the selection, and the keyboard focus follows it. */
+/** On a wide screen, Up and Down move the selection with the keyboard focus, and Left returns the focus to it. */
 export function useListShortcuts<Item extends { readonly id: string }>({
   items = [],
   selectedId,
   onSelect,
 }: ListShortcutOptions<Item>): ListShortcutRefs<Item> {
-  const isWide = useIsWide();
+  const isEnabled = useIsWide();
   const listRef = useRef<FlatList<Item>>(null);
   const selectedRowRef = useRef<View>(null);
-  const pendingIndexRef = useRef<number>(null);
+  const isFocusPendingRef = useRef(false);
+  const selectedIndex = items.findIndex(({ id }) => id === selectedId);
 
-  useShortcut((key) => {
-    const step = INDEX_STEPS_BY_KEY[key];
-    if (!isWide || step === undefined) return false;
-    const selectedIndex = items.findIndex(({ id }) => id === selectedId);
-    const index = selectedIndex === -1 ? 0 : selectedIndex + step;
-    if (index >= 0 && index < items.length) {
-      pendingIndexRef.current = index;
-      onSelect(items[index].id);
-    }
-    return true;
-  });
+  function moveSelection(step: 1 | -1): void {
+    const index = Math.max(0, selectedIndex + step);
+    if (index === selectedIndex || index >= items.length) return;
+    isFocusPendingRef.current = true;
+    onSelect(items[index].id);
+  }
 
-  useEffect(() => {
-    const index = pendingIndexRef.current;
-    pendingIndexRef.current = null;
-    if (index === null) return;
-    // Focusing scrolls a mounted row into view; virtualization unmounts distant ones.
+  /** Focusing scrolls a mounted row into view; virtualization unmounts distant ones. */
+  function revealSelectedRow(): void {
     if (selectedRowRef.current) selectedRowRef.current.focus();
-    else listRef.current?.scrollToIndex({ index, animated: false });
+    else if (selectedIndex !== -1)
+      listRef.current?.scrollToIndex({ index: selectedIndex, animated: false });
+  }
+
+  useShortcut("ArrowDown", () => moveSelection(1), { isEnabled });
+  useShortcut("ArrowUp", () => moveSelection(-1), { isEnabled });
+  useShortcut("ArrowLeft", revealSelectedRow, { isEnabled });
+
+  const followSelection = useEffectEvent(revealSelectedRow);
+  useEffect(() => {
+    if (isFocusPendingRef.current) followSelection();
+    isFocusPendingRef.current = false;
   }, [selectedId]);
 
   return { listRef, selectedRowRef };

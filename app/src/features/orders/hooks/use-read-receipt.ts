@@ -8,6 +8,12 @@ import type { UserSession } from "../../../core/auth/user-session";
 import { refreshOrder } from "../../../core/query/query-client";
 import { getOrderQueryOptions } from "./order-queries";
 
+export interface ReadReceipt {
+  readonly wasUnreadWhenOpened: boolean;
+  /** Given while a follow-up that arrived after the order was opened is unread. */
+  readonly markRead?: () => void;
+}
+
 async function markFollowUpsRead(
   { api, queryClient }: UserSession,
   order: OrderDetail,
@@ -26,9 +32,9 @@ function subscribeToAppFocus(listener: () => void): () => void {
 
 /**
  * Marks the order's follow-ups as read when it is opened. One that arrives later
- * stays unread, because nobody may be at the screen: the returned function marks it.
+ * stays unread, because nobody may be at the screen.
  */
-export function useReadReceipt(order: OrderDetail): (() => void) | undefined {
+export function useReadReceipt(order: OrderDetail): ReadReceipt {
   const session = useSession();
   const { runTask } = useServerAction();
   const isAppActive = useSyncExternalStore(subscribeToAppFocus, () =>
@@ -36,7 +42,10 @@ export function useReadReceipt(order: OrderDetail): (() => void) | undefined {
   );
   const isVisible = useIsFocused() && isAppActive;
   const [wasOpened, setWasOpened] = useState(false);
-  const orderId = order.id;
+  const [wasUnreadWhenOpened, setWasUnreadWhenOpened] = useState(false);
+  const { id: orderId, hasUnreadFollowUp } = order;
+  if (hasUnreadFollowUp && !wasOpened && !wasUnreadWhenOpened)
+    setWasUnreadWhenOpened(true);
 
   useEffect(() => {
     if (!isVisible || wasOpened) return;
@@ -56,6 +65,9 @@ export function useReadReceipt(order: OrderDetail): (() => void) | undefined {
     };
   }, [session, orderId, isVisible, wasOpened]);
 
-  if (!wasOpened || !order.hasUnreadFollowUp) return undefined;
-  return () => runTask(() => markFollowUpsRead(session, order));
+  const markRead = (): void => runTask(() => markFollowUpsRead(session, order));
+  return {
+    wasUnreadWhenOpened,
+    markRead: wasOpened && hasUnreadFollowUp ? markRead : undefined,
+  };
 }

@@ -2,17 +2,16 @@ import type { Order } from "@solewright/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useCurrentUser, useSession } from "../../../core/auth/use-session";
-import type { PagedQuery } from "../../../core/query/use-paged-query";
 import { insertByNumber } from "../domain/list-positions";
 import { getOrderQueryOptions } from "./order-queries";
+import type { OrderListing } from "./use-order-search";
 
 /**
- * The query's rows. A selected order that stops matching the filter, because it
+ * The listing's rows. A selected order that stops matching the filter, because it
  * was read or moved on, keeps its row until the selection or `listKey` changes.
  */
 export function useRowsWithSelection(
-  { data: orders, isPlaceholderData }: PagedQuery<Order>,
-  listKey: string,
+  { query, orders, listKey }: OrderListing,
   selectedId = "",
 ): readonly Order[] | undefined {
   const isOldestFirst = useCurrentUser().role === "manufacturer";
@@ -26,7 +25,9 @@ export function useRowsWithSelection(
   const [listedSelectionKey, setListedSelectionKey] = useState<string>();
   const wasListed = listedSelectionKey === selectionKey;
   const nextKey =
-    wasListed || (isListed && !isPlaceholderData) ? selectionKey : undefined;
+    wasListed || (isListed && !query.isPlaceholderData)
+      ? selectionKey
+      : undefined;
   if (nextKey !== listedSelectionKey) setListedSelectionKey(nextKey);
 
   const retainedOrder = wasListed && !isListed ? selectedOrder : undefined;

@@ -16,11 +16,13 @@ import { useClinic } from "../../clinic";
 import { OrdererOrderView } from "../components/detail/orderer-order-view";
 import { DraftCards } from "../components/drafts/draft-cards";
 import { EmptySearchMessage } from "../components/list/empty-search-message";
+import { OrderFilterChips } from "../components/list/filter-chips";
 import { OrderBrowser } from "../components/list/order-browser";
 import { ClinicOrderRow } from "../components/list/order-row";
-import { OrderSearchControls } from "../components/list/order-search-controls";
+import { OrderSearchBox } from "../components/list/order-search-box";
 import { SelectableOrderList } from "../components/list/selectable-order-list";
 import { searchDrafts } from "../domain/order-filters";
+import { useOrderCounts } from "../hooks/order-queries";
 import { useOrderSearch } from "../hooks/use-order-search";
 
 const FILTER_NAMES = ["all", "unread", ...PLACED_STATUSES] as const;
@@ -50,8 +52,9 @@ export function OrdersScreen(): ReactElement {
   const search = useOrderSearch("all");
   const drafts = searchDrafts(useDrafts(), search.text);
   const damagedIds = useDamagedDraftIds();
-  const isUnfiltered = search.filterName === "all";
-  const showsDrafts = isUnfiltered && drafts.length + damagedIds.length > 0;
+  const { unread } = useOrderCounts();
+  const showsDrafts =
+    search.filterName === "all" && drafts.length + damagedIds.length > 0;
 
   return (
     <OrderBrowser
@@ -63,17 +66,18 @@ export function OrdersScreen(): ReactElement {
         />
       }
       controls={
-        <OrderSearchControls
-          search={search}
-          searchLabel={t("search")}
-          filterNames={FILTER_NAMES}
-          countedFilterNames={["unread"]}
-        />
+        <>
+          <OrderSearchBox label={t("search")} search={search} />
+          <OrderFilterChips
+            search={search}
+            filterNames={FILTER_NAMES}
+            counts={{ unread }}
+          />
+        </>
       }
       list={
         <SelectableOrderList
-          query={search.query}
-          listKey={search.listKey}
+          listing={search}
           RowComponent={ClinicOrderRow}
           header={
             showsDrafts && (
@@ -81,7 +85,7 @@ export function OrdersScreen(): ReactElement {
             )
           }
           empty={
-            isUnfiltered && search.text === "" ? (
+            search.isInitialList ? (
               <NoOrdersMessage />
             ) : (
               !showsDrafts && <EmptySearchMessage search={search} />

@@ -1,4 +1,5 @@
 import Camera from "lucide-react-native/icons/camera";
+import Package from "lucide-react-native/icons/package";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +8,7 @@ import {
   Button,
   layoutStyles,
   ScrollBody,
+  StateMessage,
   TitleBar,
   useIsWide,
 } from "../../../components";
@@ -24,19 +26,18 @@ import {
 import { OrderBrowser } from "../components/list/order-browser";
 import { ProductOrderRow } from "../components/list/product-order-row";
 import { SelectableOrderList } from "../components/list/selectable-order-list";
-import { useOrderList } from "../hooks/order-queries";
-
-function OwnDrafts(): ReactElement {
-  return <DraftCards drafts={useDrafts()} damagedIds={useDamagedDraftIds()} />;
-}
+import { useOrderSearch } from "../hooks/use-order-search";
 
 export function PatientHomeScreen(): ReactElement {
   const { t } = useTranslation(["orders", "common"]);
   const navigation = useRootNavigation();
   const isWide = useIsWide();
   const { displayName } = useCurrentUser();
-  const query = useOrderList({});
-  const orders = query.data ?? [];
+  const listing = useOrderSearch("all");
+  const orders = listing.orders ?? [];
+  const drafts = useDrafts();
+  const damagedIds = useDamagedDraftIds();
+  const isNewUser = orders.length + drafts.length + damagedIds.length === 0;
 
   const scanButton = (
     <Button
@@ -51,8 +52,8 @@ export function PatientHomeScreen(): ReactElement {
       {orders.map((order) => (
         <RetakeRequestCard key={order.id} order={order} />
       ))}
-      <OwnDrafts />
-      {query.data?.length === 0 && <WelcomeCard />}
+      <DraftCards drafts={drafts} damagedIds={damagedIds} />
+
       {orders.length > 0 && (
         <AppText variant="heading" headingLevel={2} style={styles.section}>
           {t("home.orders")}
@@ -74,10 +75,20 @@ export function PatientHomeScreen(): ReactElement {
       footer={scanButton}
       list={
         <SelectableOrderList
-          query={query}
+          listing={listing}
           RowComponent={ProductOrderRow}
-          header={listHeader}
-          empty={null}
+          header={!isNewUser && listHeader}
+          empty={
+            isWide ? (
+              <StateMessage
+                icon={Package}
+                title={t("empty.title")}
+                message={t("home.noOrders")}
+              />
+            ) : (
+              <WelcomeCard />
+            )
+          }
           footer={
             isWide ? undefined : (
               <View style={styles.preparation}>
@@ -85,11 +96,12 @@ export function PatientHomeScreen(): ReactElement {
               </View>
             )
           }
-          contentContainerStyle={styles.list}
+          contentContainerStyle={!isWide && styles.list}
         />
       }
       placeholder={
         <ScrollBody>
+          <WelcomeCard />
           <PreparationCard />
         </ScrollBody>
       }
@@ -101,5 +113,5 @@ export function PatientHomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
   section: { marginTop: space.xs },
-  preparation: { marginTop: space.xs },
+  preparation: { marginTop: space.md },
 });

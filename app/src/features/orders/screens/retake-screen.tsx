@@ -1,13 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  PageLayout,
-  QueryContent,
-  ScrollBody,
-  TopBar,
-} from "../../../components";
+import { PageLayout, ScrollBody, TopBar } from "../../../components";
 import type { RootScreenProps } from "../../../core/routes";
 import { RetakeFlow } from "../components/retake/retake-flow";
+import { UnloadedState } from "../components/unloaded-state";
 import { useOrderDetail } from "../hooks/order-queries";
 
 export function RetakeScreen({
@@ -34,9 +30,7 @@ export function RetakeScreen({
       header={<TopBar title={t("retake.screenTitle")} onBack={closeScreen} />}
     >
       <ScrollBody>
-        <QueryContent query={{ ...query, data: undefined }}>
-          {() => null}
-        </QueryContent>
+        <UnloadedState query={query} />
       </ScrollBody>
     </PageLayout>
   );

@@ -1,8 +1,7 @@
 import { PAYMENT_METHODS } from "@solewright/domain";
 import type { ReactElement } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import { useFormState, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import {
   bindEnterKey,
   Chip,
@@ -29,6 +28,7 @@ export function PaymentFields({
 }: PaymentFieldsProps): ReactElement {
   const { t } = useTranslation(["payments", "labels"]);
   const { control } = form;
+  const { isSubmitted } = useFormState({ control });
   const currency = useFormField({ control, name: "currency" });
   const method = useFormField({ control, name: "method" });
   const paidOn = useFormField({ control, name: "paidOn" });
@@ -36,32 +36,27 @@ export function PaymentFields({
   function changeCurrency(code: string): void {
     currency.onChange(code);
     // The currency decides how many decimals the amount may have.
-    if (form.getValues("amount") !== "") void form.trigger("amount");
+    if (isSubmitted) void form.trigger("amount");
   }
 
   return (
     <>
-      <Row wraps gap="md" style={styles.columns}>
-        <FormTextField
-          control={control}
-          name="amount"
-          label={t("form.amount")}
-          inputMode="decimal"
-          autoComplete="off"
-          autoFocus
-          frameStyle={styles.column}
-          {...bindEnterKey("done", onSubmit)}
-        />
-        <View style={styles.column}>
-          <PickerField
-            {...currency}
-            label={t("form.currency")}
-            placeholder={t("form.chooseCurrency")}
-            options={CURRENCY_OPTIONS}
-            onChange={changeCurrency}
-          />
-        </View>
-      </Row>
+      <FormTextField
+        control={control}
+        name="amount"
+        label={t("form.amount")}
+        inputMode="decimal"
+        autoComplete="off"
+        autoFocus
+        {...bindEnterKey("done", onSubmit)}
+      />
+      <PickerField
+        {...currency}
+        label={t("form.currency")}
+        placeholder={t("form.chooseCurrency")}
+        options={CURRENCY_OPTIONS}
+        onChange={changeCurrency}
+      />
       <FieldFrame label={t("form.method")} error={method.error}>
         <Row wraps role="radiogroup" aria-label={t("form.method")}>
           {PAYMENT_METHODS.map((option) => (
@@ -87,8 +82,3 @@ export function PaymentFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { alignItems: "flex-start" },
-  column: { flexBasis: 160, flexGrow: 1 },
-});

@@ -49,7 +49,6 @@ export function RecordPaymentSheet({
   );
   const form = useForm<PaymentFormValues>({
     resolver: yupResolver(paymentFormSchema),
-    mode: "onTouched",
     defaultValues,
   });
 
@@ -71,7 +70,7 @@ export function RecordPaymentSheet({
       canSaveOffline
       onClose={onClose}
     >
-      <AppText color="muted">{`${order.patientName} · ${order.number}`}</AppText>
+      <AppText color="muted">{`${order.number} · ${order.patientName}`}</AppText>
       <PaymentFields form={form} onSubmit={submission.submitForm} />
       <AppText variant="secondary" color="muted">
         {t("form.recordOnly")}

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useRef, type ReactElement } from "react";
+import { StyleSheet, type View } from "react-native";
 import { Button, layoutStyles, Row } from "../../../../components";
 import type { OrderAction, OrderActions } from "../../domain/order-action";
+import { useShortcut } from "../../hooks/use-shortcut";
 
 export function FooterButtons({
   actions,
@@ -14,7 +15,7 @@ export function FooterButtons({
       key={index}
       icon={actions.length === 1 ? icon : undefined}
       variant={index === actions.length - 1 ? "filled" : "outlined"}
-      style={layoutStyles.grow}
+      style={styles.footerButton}
     />
   ));
 }
@@ -24,14 +25,20 @@ export function ActionToolbar({
 }: {
   readonly actions: OrderActions;
 }): ReactElement {
+  const actions = [...secondary, ...main];
+  const lastButtonRef = useRef<View>(null);
+  useShortcut("ArrowRight", () => lastButtonRef.current?.focus());
+
   return (
     <Row wraps style={styles.toolbar}>
       {/* Index keys keep the keyboard focus on a button whose label follows the status. */}
-      {[...secondary, ...main].map((action, index) => (
+      {actions.map((action, index) => (
         <Button
           {...action}
           key={index}
+          ref={action === actions.at(-1) ? lastButtonRef : undefined}
           isCompact
+          style={layoutStyles.grow}
           variant={action === main.at(-1) ? "filled" : "outlined"}
         />
       ))}
@@ -39,4 +46,8 @@ export function ActionToolbar({
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { maxWidth: "100%" } });
+const styles = StyleSheet.create({
+  // Narrow padding keeps two buttons on one line at 320 px.
+  footerButton: { flexGrow: 1, paddingHorizontal: 6 },
+  toolbar: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -8,7 +8,7 @@ import {
 } from "../../../../components";
 import { colors, space } from "../../../../theme/tokens";
 import type { OrderActions } from "../../domain/order-action";
-import { useShortcut } from "../../hooks/use-list-shortcuts";
+import { useShortcut } from "../../hooks/use-shortcut";
 
 interface ActionMenuProps {
   readonly actions: OrderActions;
@@ -21,10 +21,7 @@ export function ActionMenu({
   onClose,
 }: ActionMenuProps): ReactElement {
   useHardwareBack(onClose);
-  useShortcut((key) => {
-    if (key === "Escape") onClose();
-    return key === "Escape";
-  });
+  useShortcut("Escape", onClose);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>

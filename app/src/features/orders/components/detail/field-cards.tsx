@@ -15,17 +15,27 @@ import {
   formatProducts,
   formatShoe,
 } from "../../domain/order-formats";
+import { getCellWidth } from "./scaled-width-view";
+
+const MIN_FACT_WIDTH = 140;
 
 interface FieldCardProps {
   readonly order: OrderDetail;
 }
 
+interface FactsCardProps extends FieldCardProps {
+  readonly title?: string;
+  readonly scaledWidth: number;
+}
+
 export function FactsCard({
   order,
   title,
-}: FieldCardProps & { readonly title?: string }): ReactElement {
+  scaledWidth,
+}: FactsCardProps): ReactElement {
   const { t } = useTranslation("orders");
   const { weightKg, neededBy, patientDateOfBirth } = order;
+  const columnCount = Math.max(1, Math.floor(scaledWidth / MIN_FACT_WIDTH));
   const facts = [
     { label: t("detail.products"), value: formatProducts(order.products) },
     { label: t("detail.shoe"), value: formatShoe(order) },
@@ -59,7 +69,7 @@ export function FactsCard({
               key={label}
               label={label}
               value={value}
-              style={styles.fact}
+              style={[styles.fact, { minWidth: getCellWidth(columnCount) }]}
             />
           ) : null,
         )}
@@ -94,6 +104,8 @@ export function ShippingCard({ order }: FieldCardProps): ReactElement | null {
       ? t("detail.shipsToYou")
       : t("detail.shipsToPatient");
   if (!order.shipAddress) return null;
+
+  const [firstLine, ...otherLines] = formatAddressLines(order.shipAddress);
   return (
     <Card
       title={
@@ -101,20 +113,18 @@ export function ShippingCard({ order }: FieldCardProps): ReactElement | null {
       }
       style={styles.textCard}
     >
-      <AppText selectable>
-        {formatAddressLines(order.shipAddress).join(", ")}
-      </AppText>
+      <AppText selectable>{`${firstLine}\n${otherLines.join(", ")}`}</AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   facts: {
-    columnGap: space.xl + space.sm,
     flexDirection: "row",
     flexWrap: "wrap",
+    marginRight: -space.lg,
     rowGap: space.md,
   },
-  fact: { maxWidth: "100%" },
+  fact: { maxWidth: "100%", paddingRight: space.lg },
   textCard: { gap: space.xs },
 });

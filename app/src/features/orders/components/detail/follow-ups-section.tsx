@@ -6,25 +6,26 @@ import { useSession } from "../../../../core/auth/use-session";
 import { useOutboxItems } from "../../../../core/outbox";
 import { FollowUpsCard, QueuedFollowUp } from "../../../follow-ups";
 import { useOrderWrite } from "../../hooks/use-order-write";
-import { useReadReceipt } from "../../hooks/use-read-receipt";
 import { usePhotoViewer } from "./order-photo-viewer";
 import { OutboxStatus } from "./outbox-status";
 
 interface FollowUpsSectionProps {
   readonly order: OrderDetail;
+  readonly onMarkRead?: () => void;
   readonly children?: ReactNode;
 }
 
 /** The order's sent follow-ups, then those still on this device. */
 export function FollowUpsSection({
   order,
+  onMarkRead,
   children,
 }: FollowUpsSectionProps): ReactElement {
   const { t } = useTranslation(["followUps", "common"]);
   const { api } = useSession();
   const queue = useOutboxItems(order);
+  const queuedFollowUps = queue.filter((item) => item.type === "follow_up");
   const openPhoto = usePhotoViewer(order.id);
-  const markRead = useReadReceipt(order);
   const completeWrite = useOrderWrite(order.id);
   const { runTask } = useServerAction();
 
@@ -40,21 +41,17 @@ export function FollowUpsSection({
   return (
     <FollowUpsCard
       order={order}
+      hasQueuedFollowUp={queuedFollowUps.length > 0}
       onOpenPhoto={openPhoto}
       onDelete={deleteFollowUp}
-      onMarkRead={markRead}
+      onMarkRead={onMarkRead}
     >
-      {queue
-        .filter((item) => item.type === "follow_up")
-        .map((item) => (
-          <Fragment key={item.key}>
-            <QueuedFollowUp
-              followUp={item.followUp}
-              createdAt={item.createdAt}
-            />
-            <OutboxStatus item={item} queue={queue} />
-          </Fragment>
-        ))}
+      {queuedFollowUps.map((item) => (
+        <Fragment key={item.key}>
+          <QueuedFollowUp followUp={item.followUp} createdAt={item.createdAt} />
+          <OutboxStatus item={item} queue={queue} />
+        </Fragment>
+      ))}
       {children}
     </FollowUpsCard>
   );

@@ -6,7 +6,7 @@ import type { OrderActions } from "../../domain/order-action";
 import { ActionToolbar } from "./action-buttons";
 import { OrderHeading } from "./order-heading";
 import { LabSections, OrdererSections } from "./order-sections";
-import { DamagedOutboxNotices } from "./outbox-status";
+import { OutboxAlerts } from "./outbox-alerts";
 import { ScaledWidthView } from "./scaled-width-view";
 
 interface OrderContentProps {
@@ -36,7 +36,7 @@ export function OrderContent({
             showsNumber={!hasTopBar}
             toolbar={isWide ? <ActionToolbar actions={actions} /> : undefined}
           />
-          <DamagedOutboxNotices orderId={order.id} />
+          <OutboxAlerts order={order} />
           <Sections order={order} scaledWidth={scaledWidth}>
             {!hasMenu &&
               !isWide &&

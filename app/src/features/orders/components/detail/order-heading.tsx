@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Pill, Row } from "../../../../components";
 import { useCurrentUser } from "../../../../core/auth/use-session";
-import { space } from "../../../../theme/tokens";
 import {
   formatProducts,
   formatShoeSize,
@@ -42,13 +41,13 @@ export function OrderHeading({
         <AppText variant="title" headingLevel={2} selectable>
           {order.patientName}
         </AppText>
-        <Row wraps style={styles.captionRow}>
+        <Row wraps>
           {caption !== "" && (
             <AppText
               variant="secondary"
               color="muted"
               selectable
-              style={styles.titles}
+              style={styles.caption}
             >
               {caption}
             </AppText>
@@ -64,6 +63,7 @@ export function OrderHeading({
 }
 
 const styles = StyleSheet.create({
-  titles: { maxWidth: "100%" },
-  captionRow: { rowGap: space.xs },
+  // Takes the spare width of a shared line, so that only a wrapped toolbar stretches.
+  titles: { flexGrow: 1000, gap: 2, maxWidth: "100%" },
+  caption: { maxWidth: "100%" },
 });

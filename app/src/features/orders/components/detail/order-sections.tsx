@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, layoutStyles } from "../../../../components";
 import { space } from "../../../../theme/tokens";
 import { useActivityActions } from "../../hooks/use-activity-actions";
+import { useReadReceipt } from "../../hooks/use-read-receipt";
 import { LabProfileCard } from "../lab-profile-card";
 import { FactsCard, PrescriptionCard, ShippingCard } from "./field-cards";
 import { FollowUpsSection } from "./follow-ups-section";
@@ -40,18 +41,21 @@ function Columns({ scaledWidth, first, second }: ColumnsProps): ReactElement {
   );
 }
 
-/** For a clinician or patient: where the order stands comes first. */
+/** For a clinician or patient: unread follow-ups first, then where the order stands. */
 export function OrdererSections({
   order,
   scaledWidth,
   children,
 }: SectionsProps): ReactElement {
   const { t } = useTranslation("orders");
+  const { wasUnreadWhenOpened, markRead } = useReadReceipt(order);
+  const followUps = <FollowUpsSection order={order} onMarkRead={markRead} />;
   const columnWidth =
     scaledWidth >= MIN_WIDTH_FOR_TWO_COLUMNS ? scaledWidth / 2 : scaledWidth;
   return (
     <>
       <RetakeNotice order={order} />
+      {wasUnreadWhenOpened && followUps}
       <Columns
         scaledWidth={scaledWidth}
         first={
@@ -64,9 +68,13 @@ export function OrdererSections({
         }
         second={
           <>
-            <FollowUpsSection order={order} />
+            {!wasUnreadWhenOpened && followUps}
             <PrescriptionCard order={order} />
-            <FactsCard order={order} title={t("detail.details")} />
+            <FactsCard
+              order={order}
+              title={t("detail.details")}
+              scaledWidth={columnWidth}
+            />
             <ShippingCard order={order} />
             <LabProfileCard />
             {children}
@@ -77,16 +85,23 @@ export function OrdererSections({
   );
 }
 
-/** For the lab: what to make comes first. */
+/** For the lab: unread follow-ups first, then what to make. */
 export function LabSections({
   order,
   scaledWidth,
   children,
 }: SectionsProps): ReactElement {
   const { recordPayment, addFollowUp } = useActivityActions(order.id);
+  const { wasUnreadWhenOpened, markRead } = useReadReceipt(order);
+  const followUps = (
+    <FollowUpsSection order={order} onMarkRead={markRead}>
+      <Button {...addFollowUp} variant="outlined" isCompact />
+    </FollowUpsSection>
+  );
   return (
     <>
-      <FactsCard order={order} />
+      {wasUnreadWhenOpened && followUps}
+      <FactsCard order={order} scaledWidth={scaledWidth} />
       <PhotosCard order={order} scaledWidth={scaledWidth} />
       <Columns
         scaledWidth={scaledWidth}
@@ -103,9 +118,7 @@ export function LabSections({
         second={
           <>
             <TimelineCard order={order} scaledWidth={scaledWidth} />
-            <FollowUpsSection order={order}>
-              <Button {...addFollowUp} variant="outlined" isCompact />
-            </FollowUpsSection>
+            {!wasUnreadWhenOpened && followUps}
             {children}
           </>
         }

@@ -36,7 +36,8 @@ export function OrderView({
   const { role } = useCurrentUser();
   const hasPinnedActions = !useIsWide() && query.data !== undefined;
   // Patients see every action as a button, with no menu to discover.
-  const hasMenu = hasPinnedActions && role !== "patient";
+  const hasMenu =
+    hasPinnedActions && actions.secondary.length > 0 && role !== "patient";
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const body = (

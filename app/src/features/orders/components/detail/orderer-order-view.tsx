@@ -2,6 +2,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRootNavigation } from "../../../../core/routes";
+import { useOrderDetail } from "../../hooks/order-queries";
 import { useActivityActions } from "../../hooks/use-activity-actions";
 import { useCancelAction } from "../../hooks/use-cancel-action";
 import { useCancelRequestAction } from "../../hooks/use-cancel-request-action";
@@ -12,6 +13,7 @@ export function OrdererOrderView(props: OrderViewProps): ReactElement {
   const { orderId } = props;
   const { t } = useTranslation("orders");
   const navigation = useRootNavigation();
+  const isDraft = useOrderDetail(orderId).data?.status === "draft";
   const { recordPayment, addFollowUp } = useActivityActions(orderId);
   const cancel = useCancelAction(orderId);
   const requestCancellation = useCancelRequestAction(orderId);
@@ -25,6 +27,8 @@ export function OrdererOrderView(props: OrderViewProps): ReactElement {
       }),
   };
 
+  if (isDraft)
+    return <OrderView {...props} actions={{ main: [], secondary: [] }} />;
   return (
     <OrderView
       {...props}

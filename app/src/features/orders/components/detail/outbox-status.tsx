@@ -13,11 +13,7 @@ import {
 import { useSession } from "../../../../core/auth/use-session";
 import { useIsOnline } from "../../../../core/connectivity/use-is-online";
 import { describeError } from "../../../../core/i18n/error-messages";
-import {
-  useDamagedOutboxKeys,
-  useOutboxItemError,
-  type OutboxItem,
-} from "../../../../core/outbox";
+import { useOutboxItemError, type OutboxItem } from "../../../../core/outbox";
 import { space } from "../../../../theme/tokens";
 
 interface OutboxStatusProps {
@@ -99,26 +95,6 @@ export function OutboxStatus({ item, queue }: OutboxStatusProps): ReactElement {
       {t("outbox.sending")}
     </AppText>
   );
-}
-
-export function DamagedOutboxNotices({
-  orderId,
-}: {
-  readonly orderId: string;
-}): ReactElement[] {
-  const { t } = useTranslation(["orders", "common"]);
-  const { outbox } = useSession();
-  return useDamagedOutboxKeys(orderId).map((key) => (
-    <Notice
-      key={key}
-      tone="danger"
-      message={t("outbox.damaged")}
-      action={{
-        label: t("common:discard"),
-        onPress: () => outbox.discardItem(key),
-      }}
-    />
-  ));
 }
 
 const styles = StyleSheet.create({ refusal: { gap: space.sm } });

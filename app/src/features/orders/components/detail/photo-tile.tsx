@@ -43,7 +43,7 @@ export function OrderPhotoTile({
           />
         )}
       </Touchable>
-      <Row gap="xs" style={styles.caption}>
+      <Row gap="xs">
         <View style={layoutStyles.fill}>
           <AppText aria-hidden variant="pill" color="muted">
             {label}
@@ -64,6 +64,7 @@ export function OrderPhotoTile({
             icon={Download}
             label={t("detail.downloadFile", { name: label })}
             onPress={onDownload}
+            style={styles.download}
           />
         )}
       </Row>
@@ -77,5 +78,6 @@ const styles = StyleSheet.create({
   image: { aspectRatio: 3 / 4 },
   replaced: { opacity: 0.5 },
   retakeAsked: { borderColor: colors.danger, borderWidth: 2 },
-  caption: { columnGap: 0, paddingLeft: space.xs / 2 },
+  // Aligns the icon, not its touch target, with the photo's edge.
+  download: { marginLeft: -space.lg, marginRight: -space.sm },
 });

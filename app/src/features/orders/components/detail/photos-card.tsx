@@ -9,6 +9,7 @@ import { getPhotoState, listSlotPhotos } from "../../domain/order-photos";
 import { useMediaExport } from "../../hooks/use-media-export";
 import { usePhotoViewer } from "./order-photo-viewer";
 import { OrderPhotoTile } from "./photo-tile";
+import { getCellWidth } from "./scaled-width-view";
 
 /** Even counts keep the left and right photo of each view side by side. */
 const COLUMN_COUNTS = [6, 4];
@@ -44,13 +45,9 @@ export function PhotosCard({
     >
       <View style={styles.grid}>
         {listSlotPhotos(order).map((media) => (
-          // Rounded down, because Yoga wraps a row whose rounded widths exceed 100%.
           <View
             key={media.id}
-            style={[
-              styles.cell,
-              { width: `${Math.floor(1000 / columnCount - 1) / 10}%` },
-            ]}
+            style={[styles.cell, { width: getCellWidth(columnCount) }]}
           >
             <OrderPhotoTile
               media={media}

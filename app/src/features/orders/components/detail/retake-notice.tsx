@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Button } from "../../../../components";
 import { useRetakePhotos } from "../../../../core/outbox";
 import { useRootNavigation } from "../../../../core/routes";
-import { colors, radii, space } from "../../../../theme/tokens";
+import { colors, metrics, radii, space } from "../../../../theme/tokens";
 import { formatMediaKind, joinParts } from "../../domain/order-formats";
 import { listRetakeReasons } from "../../domain/order-photos";
 import { useOutboxSummary } from "../../hooks/use-outbox-summary";
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
     padding: space.lg,
   },
-  button: { marginTop: space.sm, maxWidth: 360 },
+  button: { marginTop: space.sm, maxWidth: metrics.dialogWidth },
 });

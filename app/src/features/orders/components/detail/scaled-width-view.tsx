@@ -5,6 +5,11 @@ import { metrics, space } from "../../../../theme/tokens";
 
 const BODY_LINE_HEIGHT = 22;
 
+/** A row adds up to just under 100%, because a rounding error would wrap its last cell. */
+export function getCellWidth(columnCount: number): `${number}%` {
+  return `${99.9 / columnCount}%`;
+}
+
 interface ScaledWidthViewProps {
   readonly children: (scaledWidth: number) => ReactNode;
 }

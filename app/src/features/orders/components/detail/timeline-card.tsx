@@ -2,13 +2,7 @@ import type { OrderDetail } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import {
-  AppText,
-  Card,
-  Divider,
-  LabeledValue,
-  Row,
-} from "../../../../components";
+import { AppText, Card, Divider, LabeledValue } from "../../../../components";
 import { formatDayAndTime } from "../../../../core/i18n/date-formats";
 import { space } from "../../../../theme/tokens";
 import { formatStatus } from "../../domain/order-formats";
@@ -40,21 +34,14 @@ export function TimelineCard({
       <Divider />
       <View role="list" style={styles.events}>
         {order.statusEvents.map(({ id, to, byName, at }) => (
-          <Row
-            key={id}
-            accessible
-            role="listitem"
-            wraps
-            isSpread
-            style={styles.event}
-          >
+          <View key={id} accessible role="listitem" style={styles.event}>
             <AppText variant="secondary" style={styles.eventText}>
               {t("detail.event", { status: formatStatus(to), name: byName })}
             </AppText>
             <AppText variant="secondary" color="muted">
               {formatDayAndTime(at)}
             </AppText>
-          </Row>
+          </View>
         ))}
       </View>
       {OUTCOME_FIELDS.map((field) => {
@@ -73,6 +60,11 @@ export function TimelineCard({
 
 const styles = StyleSheet.create({
   events: { gap: space.xs },
-  event: { rowGap: 0 },
+  event: {
+    columnGap: space.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
   eventText: { maxWidth: "100%" },
 });

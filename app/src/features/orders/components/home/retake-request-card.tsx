@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionCard } from "../../../../components";
 import { useRootNavigation } from "../../../../core/routes";
-import { formatProducts, joinParts } from "../../domain/order-formats";
 import { useOutboxSummary } from "../../hooks/use-outbox-summary";
 
 export function RetakeRequestCard({
@@ -20,10 +19,7 @@ export function RetakeRequestCard({
     <ActionCard
       icon={Camera}
       title={t("retake.title", { count })}
-      description={joinParts([
-        formatProducts(order.products, { omitsSinglePairCount: true }),
-        order.number,
-      ])}
+      description={t("retake.openCamera")}
       onPress={() => navigation.navigate("Retake", { orderId: order.id })}
     />
   );

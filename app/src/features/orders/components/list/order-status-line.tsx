@@ -1,33 +1,15 @@
 import type { Order } from "@solewright/domain";
-import { Fragment, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText, Row } from "../../../../components";
-import { useOutboxSummary } from "../../hooks/use-outbox-summary";
+import { colors, radii, space } from "../../../../theme/tokens";
+import { useOrderMarks } from "../../hooks/use-order-marks";
 import { OrderStatusPill } from "../status-pill";
-
-const MARK_COLORS = {
-  refused: "danger",
-  retake: "danger",
-  unread: "action",
-  waiting: "warning",
-} as const;
-type MarkName = keyof typeof MARK_COLORS;
-
-function useMarkNames(order: Order): MarkName[] {
-  const { hasRefusedItem, hasWaitingItem, unansweredSlots } =
-    useOutboxSummary(order);
-  const markNames: MarkName[] = [];
-  if (hasRefusedItem) markNames.push("refused");
-  else if (hasWaitingItem) markNames.push("waiting");
-  if (unansweredSlots.length > 0) markNames.push("retake");
-  if (order.hasUnreadFollowUp) markNames.push("unread");
-  return markNames;
-}
 
 interface OrderStatusLineProps {
   readonly order: Order;
   readonly text: string;
+  readonly maxLineCount?: number;
   /** Replaces `text` when marks need the room. */
   readonly shortText?: string;
 }
@@ -36,30 +18,52 @@ interface OrderStatusLineProps {
 export function OrderStatusLine({
   order,
   text,
+  maxLineCount,
   shortText = text,
 }: OrderStatusLineProps): ReactElement {
-  const { t } = useTranslation("orders");
-  const markNames = useMarkNames(order);
+  const marks = useOrderMarks(order);
+  const shownText = marks.length > 0 ? shortText : text;
   return (
-    <Row wraps isSpread style={styles.line}>
-      <AppText variant="secondary" color="muted" style={styles.text}>
-        {markNames.length > 0 ? shortText : text}
-        {markNames.map((name) => (
-          <Fragment key={name}>
-            {" · "}
-            <AppText variant="label" color={MARK_COLORS[name]}>
-              {name === "unread" && "●\u00a0"}
-              {t(`mark.${name}`)}
+    <View style={styles.wrappingRow}>
+      <View style={[styles.wrappingRow, styles.summary]}>
+        {shownText !== "" && (
+          <AppText
+            variant="secondary"
+            color="muted"
+            numberOfLines={maxLineCount}
+            style={styles.text}
+          >
+            {shownText}
+          </AppText>
+        )}
+        {marks.map(({ name, label, tone }) => (
+          <Row key={name} gap="xs" style={styles.text}>
+            {name === "unread" && <View style={styles.unreadDot} />}
+            <AppText variant="label" color={tone} style={styles.text}>
+              {label}
             </AppText>
-          </Fragment>
+          </Row>
         ))}
-      </AppText>
+      </View>
       <OrderStatusPill status={order.status} />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 2 },
-  text: { flexBasis: "50%", flexGrow: 1 },
+  wrappingRow: {
+    alignItems: "center",
+    columnGap: space.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: 2,
+  },
+  summary: { flexBasis: "50%", flexGrow: 1 },
+  text: { flexShrink: 1, maxWidth: "100%" },
+  unreadDot: {
+    backgroundColor: colors.action,
+    borderRadius: radii.round,
+    height: space.sm,
+    width: space.sm,
+  },
 });

@@ -1,4 +1,5 @@
 import { PRODUCTS } from "@solewright/domain";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,16 +8,17 @@ import {
   cardStyles,
   IconTile,
   layoutStyles,
+  Pill,
   ProductDrawing,
   Row,
   Touchable,
 } from "../../../../components";
 import { formatDayAndMonth } from "../../../../core/i18n/date-formats";
 import { colors, space } from "../../../../theme/tokens";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { formatProducts } from "../../domain/order-formats";
+import { useOrderMarks } from "../../hooks/use-order-marks";
+import { OrderStatusPill } from "../status-pill";
 import type { OrderRowProps } from "./order-row";
-import { OrderStatusLine } from "./order-status-line";
 
 /** A row for the orders of one person, where the products tell them apart. */
 export function ProductOrderRow({
@@ -26,6 +28,7 @@ export function ProductOrderRow({
   onOpen,
 }: OrderRowProps): ReactElement {
   const { t } = useTranslation("orders");
+  const marks = useOrderMarks(order);
   const drawnProduct = PRODUCTS.find((product) =>
     order.products.some((line) => line.product === product),
   );
@@ -57,7 +60,19 @@ export function ProductOrderRow({
         </View>
         <ChevronRight size={20} color={colors.muted} />
       </Row>
-      <OrderStatusLine order={order} text={order.number ?? ""} />
+      <Row wraps isSpread>
+        <OrderStatusPill status={order.status} />
+        <AppText variant="secondary" color="muted">
+          {order.number}
+        </AppText>
+      </Row>
+      {marks.length > 0 && (
+        <Row wraps>
+          {marks.map(({ name, ...mark }) => (
+            <Pill key={name} {...mark} />
+          ))}
+        </Row>
+      )}
     </Touchable>
   );
 }

@@ -7,11 +7,12 @@ import {
 } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { PagedList } from "../../../../components";
-import type { PagedQuery } from "../../../../core/query/use-paged-query";
 import { space } from "../../../../theme/tokens";
 import { useListShortcuts } from "../../hooks/use-list-shortcuts";
+import type { OrderListing } from "../../hooks/use-order-search";
 import { useOrderSelection } from "../../hooks/use-order-selection";
 import { useRowsWithSelection } from "../../hooks/use-rows-with-selection";
+import { UnloadedState } from "../unloaded-state";
 import type { OrderRowProps } from "./order-row";
 
 /** Keeps the visible rows still when others come or go above them. Browsers do this by scroll anchoring. */
@@ -21,9 +22,7 @@ const SCROLL_ANCHOR = {
 };
 
 interface SelectableOrderListProps {
-  readonly query: PagedQuery<Order>;
-  /** A new value returns the list to its top. */
-  readonly listKey?: string;
+  readonly listing: OrderListing;
   readonly RowComponent: ComponentType<OrderRowProps>;
   readonly header?: ReactNode;
   readonly footer?: ReactElement;
@@ -32,14 +31,15 @@ interface SelectableOrderListProps {
 }
 
 export function SelectableOrderList({
-  query,
-  listKey = "",
+  listing,
   RowComponent,
   footer,
+  empty,
   ...props
 }: SelectableOrderListProps): ReactElement {
+  const { query, listKey } = listing;
   const { selectedId, openOrder } = useOrderSelection();
-  const orders = useRowsWithSelection(query, listKey, selectedId);
+  const orders = useRowsWithSelection(listing, selectedId);
   const { listRef, selectedRowRef } = useListShortcuts({
     items: orders,
     selectedId,
@@ -57,6 +57,7 @@ export function SelectableOrderList({
       ref={listRef}
       query={query}
       items={orders}
+      empty={query.isPlaceholderData ? <UnloadedState query={query} /> : empty}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       renderRow={(order) => (
         <RowComponent

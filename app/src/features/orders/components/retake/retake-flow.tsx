@@ -96,7 +96,9 @@ export function RetakeFlow({ order, onClose }: RetakeFlowProps): ReactElement {
   if (stage.name === "camera") {
     return (
       <CameraRun
-        slots={slots}
+        slots={
+          fitsFileLimit || !stage.initialSlot ? slots : [stage.initialSlot]
+        }
         initialSlot={stage.initialSlot}
         photos={photos}
         subjectName={isOwnOrder ? undefined : order.patientName}

@@ -41,6 +41,7 @@ export function RetakeReview({
   const missingSlots = slots.filter((slot) => !photos[slot]);
   const photoCount = slots.length - missingSlots.length;
   const remainingFileCount = useRemainingFileCount(order);
+  const exceedsFileLimit = slots.length > remainingFileCount;
   const canTakeMore =
     missingSlots.length > 0 && photoCount < remainingFileCount;
 
@@ -56,18 +57,22 @@ export function RetakeReview({
       offlineMessage={t("retake.offline")}
       footer={
         <>
-          <Button
-            variant={canTakeMore ? "outlined" : "filled"}
-            icon={Send}
-            label={t("retake.send")}
-            disabled={photoCount === 0 || photoCount > remainingFileCount}
-            onPress={onSend}
-            style={layoutStyles.grow}
-          />
+          {(photoCount > 0 || !canTakeMore) && (
+            <Button
+              variant={canTakeMore ? "outlined" : "filled"}
+              icon={Send}
+              label={t("retake.send")}
+              disabled={photoCount === 0 || photoCount > remainingFileCount}
+              onPress={onSend}
+              style={layoutStyles.grow}
+            />
+          )}
           {canTakeMore && (
             <Button
               icon={Camera}
-              label={t("retake.takeMissing", { count: missingSlots.length })}
+              label={t("retake.takeMissing", {
+                count: exceedsFileLimit ? 1 : missingSlots.length,
+              })}
               onPress={() => onCapture(missingSlots[0])}
               style={layoutStyles.grow}
             />
@@ -76,7 +81,7 @@ export function RetakeReview({
       }
     >
       <ScrollBody>
-        {slots.length > remainingFileCount && (
+        {exceedsFileLimit && (
           <Notice
             tone="warning"
             message={t("retake.fileLimit", {

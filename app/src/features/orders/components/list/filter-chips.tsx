@@ -1,39 +1,33 @@
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, type TextInput } from "react-native";
-import { Chip, Row, SearchBox, useIsWide } from "../../../../components";
+import { ScrollView, StyleSheet } from "react-native";
+import { Chip, Row, useIsWide } from "../../../../components";
 import { space } from "../../../../theme/tokens";
 import {
   formatFilterName,
-  getCountsByFilter,
+  type CountsByFilter,
   type FilterName,
 } from "../../domain/order-filters";
-import { useOrderCounts } from "../../hooks/order-queries";
-import { useShortcut } from "../../hooks/use-list-shortcuts";
 import type { OrderSearch } from "../../hooks/use-order-search";
 
-interface FilterChipsProps {
+interface OrderFilterChipsProps {
   readonly search: OrderSearch;
   readonly filterNames: readonly FilterName[];
-  /** The filters that show their number of orders. */
-  readonly countedFilterNames: readonly FilterName[];
+  readonly counts?: CountsByFilter;
 }
 
-function FilterChips({
+export function OrderFilterChips({
   search,
   filterNames,
-  countedFilterNames,
-}: FilterChipsProps): ReactElement {
+  counts = {},
+}: OrderFilterChipsProps): ReactElement {
   const { t } = useTranslation("orders");
   const isWide = useIsWide();
-  const { data: counts } = useOrderCounts();
 
   function getChipLabel(filterName: FilterName): string {
     const label = formatFilterName(filterName);
-    const orderCount = counts && getCountsByFilter(counts)[filterName];
-    return orderCount && countedFilterNames.includes(filterName)
-      ? t("filter.withCount", { label, orderCount })
-      : label;
+    const orderCount = counts[filterName];
+    return orderCount ? t("filter.withCount", { label, orderCount }) : label;
   }
 
   const chips = (
@@ -63,29 +57,6 @@ function FilterChips({
     >
       {chips}
     </ScrollView>
-  );
-}
-
-export function OrderSearchControls({
-  searchLabel,
-  ...props
-}: FilterChipsProps & { readonly searchLabel: string }): ReactElement {
-  const inputRef = useRef<TextInput>(null);
-  useShortcut((key) => {
-    if (key === "/") inputRef.current?.focus();
-    return key === "/";
-  });
-
-  return (
-    <>
-      <SearchBox
-        ref={inputRef}
-        label={searchLabel}
-        value={props.search.text}
-        onChangeText={props.search.setText}
-      />
-      <FilterChips {...props} />
-    </>
   );
 }
 
