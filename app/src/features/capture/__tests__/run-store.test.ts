@@ -37,14 +37,12 @@ function openRun(options = {}) {
       });
       return reservations.at(-1);
     }
-    return store
-      .getState()
-      .addShot({
-        loadImage: async () => image,
-        reservePhoto,
-        needsReview: false,
-        ...request,
-      });
+    return store.getState().addShot({
+      loadImage: async () => image,
+      reservePhoto,
+      needsReview: false,
+      ...request,
+    });
   }
 
   function waitUntil(predicate) {

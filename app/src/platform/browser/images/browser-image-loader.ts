@@ -5,6 +5,7 @@ import type {
 } from "../../../core/device";
 import type { BlobFileStore } from "../blob-file-store";
 import { wrapImageSource } from "./canvas-image";
+import { decodeTiff } from "./decode-tiff";
 
 /** Each decoder applies the file's orientation. */
 async function decodeBitmap(
@@ -17,12 +18,7 @@ async function decodeBitmap(
     );
     return heicTo({ blob, type: "bitmap" });
   }
-  if (format === "tiff") {
-    const { decodeTiff } = await import(
-      /* webpackChunkName: "tiff" */ "./decode-tiff"
-    );
-    return decodeTiff(await blob.arrayBuffer());
-  }
+  if (format === "tiff") return decodeTiff(await blob.arrayBuffer());
   return createImageBitmap(blob);
 }
 

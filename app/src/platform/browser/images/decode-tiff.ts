@@ -1,9 +1,6 @@
 import { LIMITS } from "@solewright/domain";
-import { decode, decodeImage, toRGBA8, type IFD } from "utif2";
-import {
-  readUprightTransform,
-  type ImageTransform,
-} from "../../exif-orientation";
+import type { IFD } from "utif2";
+import type { ImageTransform } from "../../exif-orientation";
 import { createWhiteCanvas } from "./canvas-image";
 
 const TAGS = {
@@ -37,7 +34,10 @@ function assertDecodable(page: IFD, fileByteCount: number): void {
     throw new Error(`TIFF has more than ${LIMITS.imagePixels} pixels`);
 }
 
-function readFirstPage(buffer: ArrayBuffer): ImageData {
+async function readFirstPage(buffer: ArrayBuffer): Promise<ImageData> {
+  const { decode, decodeImage, toRGBA8 } = await import(
+    /* webpackChunkName: "tiff" */ "utif2"
+  );
   const [page] = decode(buffer);
   assertDecodable(page, buffer.byteLength);
   decodeImage(buffer, page);
@@ -67,9 +67,12 @@ function applyTransform(
 }
 
 export async function decodeTiff(buffer: ArrayBuffer): Promise<ImageBitmap> {
+  const { readUprightTransform } = await import(
+    /* webpackChunkName: "exif" */ "../../exif-orientation"
+  );
   const transform = await readUprightTransform(new Uint8Array(buffer));
   return applyTransform(
-    await createImageBitmap(readFirstPage(buffer)),
+    await createImageBitmap(await readFirstPage(buffer)),
     transform,
   );
 }

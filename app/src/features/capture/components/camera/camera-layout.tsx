@@ -96,7 +96,13 @@ const styles = StyleSheet.create({
     position: "absolute",
   },
   bottomPanel: { flexGrow: 1, flexShrink: 0, maxHeight: "65%" },
-  sidePanel: { flexGrow: 0, flexShrink: 0, width: PANEL_WIDTH },
+  sidePanel: {
+    alignSelf: "center",
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: "100%",
+    width: PANEL_WIDTH,
+  },
   panelContent: {
     alignSelf: "center",
     flexGrow: 1,
@@ -107,5 +113,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     width: "100%",
   },
-  sidePanelContent: { gap: space.lg, justifyContent: "center" },
+  sidePanelContent: { gap: space.lg },
 });

@@ -47,7 +47,7 @@ export function ReviewControls({ defect, resolve }: ShotReview): ReactElement {
   const [suggested, alternative] = defect ? [retake, keep] : [keep, retake];
 
   return (
-    <>
+    <View style={layoutStyles.grow}>
       <View role="alert" style={styles.message}>
         <Row>
           {defect && <TriangleAlert size={20} color={colors.warningOnDark} />}
@@ -74,15 +74,24 @@ export function ReviewControls({ defect, resolve }: ShotReview): ReactElement {
           {...suggested}
           ref={suggestedRef}
           variant="filledOnDark"
-          style={layoutStyles.grow}
+          style={styles.suggested}
         />
       </Row>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { backgroundColor: colors.darkPage },
-  message: { alignItems: "center", gap: space.xs, paddingVertical: space.lg },
+
+  message: {
+    alignItems: "center",
+    gap: space.xs,
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingVertical: space.lg,
+  },
   title: { flexShrink: 1 },
+  // Covers the shutter's position, so that a repeated tap cannot keep a poor photo.
+  suggested: { flexGrow: 12 },
 });

@@ -34,5 +34,10 @@ export function SlotHint({
 
 const styles = StyleSheet.create({
   // Two lines high, so that the viewfinder keeps its size from one slot to the next.
-  hint: { justifyContent: "center", minHeight: 48, paddingBottom: space.xs },
+  hint: {
+    justifyContent: "center",
+    minHeight: 56,
+    paddingBottom: space.sm,
+    paddingTop: space.xs,
+  },
 });

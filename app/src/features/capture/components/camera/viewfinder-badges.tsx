@@ -10,7 +10,7 @@ import {
   type RefObject,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { AppText, Row } from "../../../../components";
 import {
@@ -25,22 +25,52 @@ import { readLevel, type LevelReading } from "../../domain/level";
 
 const LIGHT_SAMPLE_INTERVAL_MS = 600;
 const ICON_SIZE = 16;
+const CORNER_WIDTH_FRACTION = 0.34;
 
 interface BadgeProps {
   readonly label: string;
   readonly color: ColorName;
   readonly corner: "top" | "bottom";
   readonly icon: ReactNode;
+  /** Shows only the icon when the label would reach from the corner over the foot. */
+  readonly isLabelOptional?: boolean;
 }
 
-function Badge({ label, color, corner, icon }: BadgeProps): ReactElement {
+function Badge({
+  label,
+  color,
+  corner,
+  icon,
+  isLabelOptional,
+}: BadgeProps): ReactElement {
+  const [viewfinderWidth, setViewfinderWidth] = useState(Infinity);
+  const [labelEnd, setLabelEnd] = useState(0);
+  const showsLabel =
+    !isLabelOptional || labelEnd <= viewfinderWidth * CORNER_WIDTH_FRACTION;
+
   return (
-    <Row style={[styles.badge, styles[corner]]}>
-      {icon}
-      <AppText variant="pill" color={color} style={styles.label}>
-        {label}
-      </AppText>
-    </Row>
+    <View
+      style={[styles.edge, styles[corner]]}
+      onLayout={({ nativeEvent }) =>
+        setViewfinderWidth(nativeEvent.layout.width)
+      }
+    >
+      <Row accessible role="img" aria-label={label} style={styles.badge}>
+        {icon}
+        {showsLabel && (
+          <AppText
+            variant="pill"
+            color={color}
+            style={styles.label}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLabelEnd(layout.x + layout.width)
+            }
+          >
+            {label}
+          </AppText>
+        )}
+      </Row>
+    </View>
   );
 }
 
@@ -85,6 +115,7 @@ export function LightBadge({
       corner="top"
       color={color}
       label={t(isDark ? "light.low" : "light.good")}
+      isLabelOptional={!isDark}
       icon={<Icon size={ICON_SIZE} color={colors[color]} />}
     />
   );
@@ -133,19 +164,21 @@ export function LevelBadge({
 }
 
 const styles = StyleSheet.create({
+  edge: {
+    alignItems: "flex-start",
+    padding: space.sm,
+    pointerEvents: "none",
+    position: "absolute",
+    width: "100%",
+  },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
   badge: {
     backgroundColor: colors.darkPage,
     borderRadius: radii.card,
     gap: 6,
-    left: space.sm,
-    maxWidth: "72%",
-    paddingLeft: space.sm,
-    paddingRight: 10,
-    paddingVertical: space.xs,
-    pointerEvents: "none",
-    position: "absolute",
+    maxWidth: "78%",
+    padding: 6,
   },
-  top: { top: space.sm },
-  bottom: { bottom: space.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, marginRight: space.xs },
 });

@@ -20,7 +20,7 @@ import { describeDefect } from "../defect-text";
 import { PhotoViewer, type ViewerAction } from "../viewer/photo-viewer";
 import type { ViewerPhoto } from "../viewer/zoomable-photo";
 import { formatEarlierDate } from "./slot-text";
-import { SwapSheet } from "./swap-sheet";
+import { SwapPanel } from "./swap-panel";
 
 interface SlotViewerPhoto extends ViewerPhoto {
   readonly id: PhotoSlot;
@@ -146,13 +146,13 @@ export function DraftPhotoViewer({
       initialId={initialSlot}
       getActions={getActions}
       onClose={closeViewer}
-      sheet={
+      panel={
         swappedSlot && (
-          <SwapSheet
+          <SwapPanel
             slot={swappedSlot}
             media={photos.media}
             onSelect={(otherSlot) => swapPhotos(swappedSlot, otherSlot)}
-            onClose={() => setSwappedSlot(null)}
+            onCancel={() => setSwappedSlot(null)}
           />
         )
       }

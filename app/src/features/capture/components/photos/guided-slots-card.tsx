@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
   },
   label: { alignItems: "flex-start", flexGrow: 1 },
-  cells: { flexDirection: "row", gap: 10, maxWidth: 280, width: "68%" },
+  cells: { flexDirection: "row", gap: 10, maxWidth: 300, width: "68%" },
 });

@@ -4,10 +4,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { AppText, Button, Row } from "../../../../components";
+import {
+  AppText,
+  Button,
+  layoutStyles,
+  Row,
+  useIsWide,
+} from "../../../../components";
 import { useSession } from "../../../../core/auth/use-session";
 import { useFilledKinds } from "../../../../core/drafts";
-import { metrics, space } from "../../../../theme/tokens";
+import { space } from "../../../../theme/tokens";
 import {
   useDraftPhotos,
   type DraftPhotosProps,
@@ -24,6 +30,7 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
   const { t } = useTranslation("capture");
   const photos = useDraftPhotos(props);
   const filledKinds = useFilledKinds(props.draftId);
+  const isWide = useIsWide();
   const { hasSeenCameraHelp } = useStore(useSession().preferencesStore);
 
   const emptyGuidedSlots = GUIDED_SLOTS.filter(
@@ -34,35 +41,41 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
   );
   const targetSlots =
     emptyGuidedSlots.length > 0 ? emptyGuidedSlots : emptyOptionalSlots;
+  const tips = !hasSeenCameraHelp && filledKinds.length === 0 && (
+    <PreparationTips />
+  );
 
   return (
     <>
       <DropTarget onDrop={(files) => void photos.fillSlots(targetSlots, files)}>
-        <View style={styles.content}>
-          {!hasSeenCameraHelp && filledKinds.length === 0 && (
-            <PreparationTips />
-          )}
-          <PhotoNotices photos={photos} />
-          <GuidedSlotsCard photos={photos} />
-          <Row wraps style={styles.optionalSlots}>
-            {OPTIONAL_SLOTS.map((slot) => (
-              <OptionalSlotCard key={slot} slot={slot} photos={photos} />
-            ))}
-          </Row>
-          {targetSlots.length > 0 && (
-            <Button
-              variant="outlined"
-              isCompact
-              icon={Images}
-              label={t("chooseFromGallery")}
-              onPress={() => void photos.fillFromGallery(targetSlots)}
-            />
-          )}
-          {targetSlots.length > 1 && (
-            <AppText variant="secondary" color="muted" isCentered>
-              {t("grid.galleryHint")}
-            </AppText>
-          )}
+        <View style={[styles.content, isWide && styles.wideContent]}>
+          {!isWide && tips}
+          <View style={isWide && styles.gridColumn}>
+            <GuidedSlotsCard photos={photos} />
+          </View>
+          <View style={[styles.content, isWide && layoutStyles.fill]}>
+            {isWide && tips}
+            <PhotoNotices photos={photos} />
+            <Row wraps style={styles.optionalSlots}>
+              {OPTIONAL_SLOTS.map((slot) => (
+                <OptionalSlotCard key={slot} slot={slot} photos={photos} />
+              ))}
+            </Row>
+            {targetSlots.length > 0 && (
+              <Button
+                variant="outlined"
+                isCompact
+                icon={Images}
+                label={t("chooseFromGallery")}
+                onPress={() => void photos.fillFromGallery(targetSlots)}
+              />
+            )}
+            {targetSlots.length > 1 && (
+              <AppText variant="secondary" color="muted" isCentered>
+                {t("grid.galleryHint")}
+              </AppText>
+            )}
+          </View>
         </View>
       </DropTarget>
       {photos.viewedSlot && (
@@ -73,11 +86,8 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    alignSelf: "center",
-    gap: space.md,
-    maxWidth: metrics.dialogWidth,
-    width: "100%",
-  },
+  content: { gap: space.md },
+  wideContent: { alignItems: "flex-start", flexDirection: "row" },
+  gridColumn: { width: "58%" },
   optionalSlots: { alignItems: "stretch", gap: 10 },
 });

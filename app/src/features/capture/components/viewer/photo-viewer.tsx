@@ -16,13 +16,37 @@ export interface ViewerAction {
   readonly onPress: () => void;
 }
 
+const ACTIONS_PER_GROUP = 3;
+
+/** With large text, the second group wraps as a whole. */
+function ActionBar({
+  actions,
+}: {
+  readonly actions: readonly ViewerAction[];
+}): ReactElement {
+  const renderGroup = (group: readonly ViewerAction[]): ReactNode =>
+    group.length > 0 && (
+      <View style={styles.actionGroup}>
+        {group.map((action) => (
+          <RoundAction key={action.label} {...action} />
+        ))}
+      </View>
+    );
+  return (
+    <View style={styles.actionBar}>
+      {renderGroup(actions.slice(0, ACTIONS_PER_GROUP))}
+      {renderGroup(actions.slice(ACTIONS_PER_GROUP))}
+    </View>
+  );
+}
+
 interface PhotoViewerProps<Photo extends ViewerPhoto> {
   readonly photos: readonly Photo[];
   readonly initialId: string;
   readonly getActions?: (photo: Photo) => readonly ViewerAction[];
   readonly onClose: () => void;
-  /** A sheet that an action has opened. iOS shows a second modal only inside the first. */
-  readonly sheet?: ReactNode;
+  /** Replaces the controls while an action asks a question about the current photo. */
+  readonly panel?: ReactNode;
 }
 
 /** A full-screen viewer. It is open while mounted. */
@@ -31,7 +55,7 @@ export function PhotoViewer<Photo extends ViewerPhoto>({
   initialId,
   getActions,
   onClose,
-  sheet,
+  panel,
 }: PhotoViewerProps<Photo>): ReactElement | null {
   const { t } = useTranslation("capture");
   const [currentId, setCurrentId] = useState(initialId);
@@ -47,6 +71,7 @@ export function PhotoViewer<Photo extends ViewerPhoto>({
   const hasOtherPhotos = photos.length > 1;
 
   function stepBy(indexOffset: number): void {
+    if (panel) return;
     setCurrentId(
       photos[(index + indexOffset + photos.length) % photos.length].id,
     );
@@ -67,22 +92,18 @@ export function PhotoViewer<Photo extends ViewerPhoto>({
       >
         <ZoomablePhoto photo={photo} store={zoomStore} onSwipe={stepBy} />
         <View style={styles.footer}>
-          <ViewerToolbar
-            store={zoomStore}
-            hasOtherPhotos={hasOtherPhotos}
-            handlesKeys={!sheet}
-            onStep={stepBy}
-          />
-          {getActions && (
-            <View style={styles.actions}>
-              {getActions(photo).map((action) => (
-                <RoundAction key={action.label} {...action} />
-              ))}
-            </View>
+          {panel || (
+            <>
+              <ViewerToolbar
+                store={zoomStore}
+                hasOtherPhotos={hasOtherPhotos}
+                onStep={stepBy}
+              />
+              {getActions && <ActionBar actions={getActions(photo)} />}
+            </>
           )}
         </View>
       </DarkPage>
-      {sheet}
     </Overlay>
   );
 }
@@ -91,16 +112,22 @@ const styles = StyleSheet.create({
   footer: {
     alignSelf: "center",
     gap: space.lg,
+    maxHeight: "60%",
     maxWidth: metrics.dialogWidth,
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     width: "100%",
   },
-  actions: {
+  actionBar: {
     flexDirection: "row",
     flexWrap: "wrap",
+    marginHorizontal: -space.sm,
+    rowGap: space.sm,
+  },
+  actionGroup: {
+    flexDirection: "row",
+    flexGrow: 1,
     gap: space.xs,
     justifyContent: "space-around",
-    marginHorizontal: -space.sm,
   },
 });

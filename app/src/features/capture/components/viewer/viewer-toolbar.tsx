@@ -29,7 +29,7 @@ const DIRECTIONS_BY_KEY: Partial<Record<string, Vector>> = {
 interface ViewerToolbarProps {
   readonly store: ZoomStore;
   readonly hasOtherPhotos: boolean;
-  readonly handlesKeys: boolean;
+
   readonly onStep: (indexOffset: number) => void;
 }
 
@@ -37,7 +37,6 @@ interface ViewerToolbarProps {
 export function ViewerToolbar({
   store,
   hasOtherPhotos,
-  handlesKeys,
   onStep,
 }: ViewerToolbarProps): ReactElement {
   const { t } = useTranslation("capture");
@@ -55,9 +54,7 @@ export function ViewerToolbar({
     return Boolean(zoomFactor ?? direction);
   });
 
-  useEffect(() => {
-    if (handlesKeys) return keyboard.onShortcut((key) => handleKey(key));
-  }, [keyboard, handlesKeys]);
+  useEffect(() => keyboard.onShortcut((key) => handleKey(key)), [keyboard]);
 
   return (
     <Row>

@@ -1,33 +1,37 @@
 import { PHOTO_SLOTS, type PhotoSlot } from "@solewright/domain";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import {
   AppText,
   cardStyles,
+  IconButton,
+  layoutStyles,
   Row,
-  Sheet,
   StoredImage,
   Touchable,
 } from "../../../../components";
 import type { Draft } from "../../../../core/drafts";
-import { radii, space } from "../../../../theme/tokens";
+import { colors, radii, space } from "../../../../theme/tokens";
+import { useFocusWhen } from "../../hooks/use-focus-when";
 import { SlotDrawing } from "../drawings/slot-drawing";
 
-interface SwapSheetProps {
+interface SwapPanelProps {
   readonly slot: PhotoSlot;
   readonly media: Draft["media"];
   readonly onSelect: (otherSlot: PhotoSlot) => void;
-  readonly onClose: () => void;
+  readonly onCancel: () => void;
 }
 
-export function SwapSheet({
+export function SwapPanel({
   slot,
   media,
   onSelect,
-  onClose,
-}: SwapSheetProps): ReactElement {
+  onCancel,
+}: SwapPanelProps): ReactElement {
   const { t } = useTranslation(["capture", "labels"]);
+  const cancelRef = useFocusWhen(true);
 
   function renderOption(option: PhotoSlot): ReactElement {
     const photo = media[option];
@@ -53,16 +57,30 @@ export function SwapSheet({
   }
 
   return (
-    <Sheet title={t("swap.title")} onClose={onClose}>
-      <AppText color="muted">
-        {t("swap.message", { label: t(`labels:mediaKind.${slot}`) })}
-      </AppText>
+    <ScrollView style={styles.panel} contentContainerStyle={cardStyles.content}>
+      <Row>
+        <View style={layoutStyles.fill}>
+          <AppText variant="heading" headingLevel={2}>
+            {t("swap.title")}
+          </AppText>
+          <AppText variant="secondary" color="muted">
+            {t("swap.message")}
+          </AppText>
+        </View>
+        <IconButton
+          ref={cancelRef}
+          icon={X}
+          label={t("swap.cancel")}
+          onPress={onCancel}
+        />
+      </Row>
       <Row wraps>{PHOTO_SLOTS.map(renderOption)}</Row>
-    </Sheet>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { backgroundColor: colors.card, borderRadius: radii.card },
   option: {
     alignItems: "center",
     alignSelf: "stretch",
@@ -70,8 +88,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexGrow: 1,
     gap: space.sm,
-    padding: space.sm,
+    padding: 6,
   },
-  thumbnail: { borderRadius: radii.small, height: 56, width: 42 },
+  thumbnail: { borderRadius: radii.small, height: 48, width: 36 },
   label: { flex: 1 },
 });
