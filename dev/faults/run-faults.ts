@@ -36,11 +36,11 @@ function countEvent(name: string): void {
 
 const postgres = await startPrivatePostgres();
 // pg_ctl detaches the cluster, so it would outlive an interrupted run.
-for (const signal of ["SIGINT", "SIGTERM"])
-  process.once(
-    signal,
-    () => void postgres.close().finally(() => process.exit(1)),
-  );
+void new Promise((resolve) =>
+  process.on("SIGINT", resolve).on("SIGTERM", resolve),
+)
+  .then(() => postgres.close())
+  .finally(() => process.exit(1));
 process.env.DATABASE_URL = postgres.url;
 
 let server: ServerProcess;

@@ -9,6 +9,7 @@ import {
 } from "../harness/user-actions";
 import { waitUntil } from "../harness/wait-until";
 import {
+  createDeferred,
   FOLLOW_UP,
   placeOrder,
   startClinicApp,

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { WebSocket } from "ws";
 import { createHttpApi } from "../../../app/src/core/api/http-api";
 import type { SolewrightApi } from "../../../app/src/core/api/solewright-api";
 import {
@@ -15,17 +14,9 @@ import {
 import { createMemoryDevice, type MemoryDevice } from "../../memory-device";
 import type { Fault, Interceptor } from "./fault-proxy";
 import { createKillableDevice } from "./killable-device";
+import "./node-runtime";
 import type { TestBackend } from "./test-backend";
 import { waitUntil } from "./wait-until";
-
-/** Node 20 has no global WebSocket, and this one throws on an error that has no listener. */
-class AppWebSocket extends WebSocket {
-  constructor(url: string) {
-    super(url);
-    this.on("error", () => undefined);
-  }
-}
-Object.assign(globalThis, { WebSocket: AppWebSocket });
 
 interface AppProcess {
   readonly api: SolewrightApi;
