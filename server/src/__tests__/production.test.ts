@@ -10,7 +10,7 @@ import {
 } from "./support/accounts";
 import {
   createDraft,
-  createPatient,
+  createPatientRecord,
   createPlacedOrder,
   getOrder,
   uploadFile,
@@ -108,7 +108,9 @@ test("a server in Auckland keeps a date of birth unchanged", async () => {
       "https",
     ),
   };
-  const patient = await createPatient(account, { dateOfBirth: "1980-03-01" });
+  const patient = await createPatientRecord(account, {
+    dateOfBirth: "1980-03-01",
+  });
 
   const order = await createPlacedOrder(account, { patientId: patient.id });
 

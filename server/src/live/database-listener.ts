@@ -16,7 +16,7 @@ export class DatabaseListener {
   isListening = false;
   private isStopped = false;
   private client?: PoolClient;
-  private timer?: NodeJS.Timeout;
+  private timer?: NodeJS.Timeout | number;
 
   constructor(
     private readonly context: Context,

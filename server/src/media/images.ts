@@ -19,8 +19,11 @@ const EXIF_HEADER = "Exif\0\0";
 sharp.cache(false);
 sharp.block({ operation: ["VipsForeignLoadSvg"] });
 
-/** Bounds memory, and leaves half of Node's four worker threads for file access. */
-const limitDecoding = pLimit(2);
+// Converting a large image takes tens of megabytes, and is rare because the app
+// sends clean JPEGs. Together, these limits leave a worker thread for file access.
+sharp.concurrency(1);
+const limitConversions = pLimit(1);
+const limitThumbnails = pLimit(2);
 
 interface EncodedJpeg {
   readonly data: Buffer;
@@ -74,25 +77,27 @@ function encodeJpeg(
   longEdgePx: number,
   failOn: SharpOptions["failOn"],
 ): Promise<EncodedJpeg> {
-  return limitDecoding(() =>
-    sharp(path, { failOn, limitInputPixels: LIMITS.imagePixels })
-      .autoOrient()
-      .resize(longEdgePx, longEdgePx, {
-        fit: "inside",
-        withoutEnlargement: true,
-      })
-      .flatten({ background: "white" })
-      .jpeg({ quality: PHOTO_JPEG_QUALITY * 100 })
-      .toBuffer({ resolveWithObject: true }),
-  );
+  // Optimised coding would hold the whole image in memory.
+  const jpegOptions = {
+    quality: PHOTO_JPEG_QUALITY * 100,
+    optimiseCoding: false,
+  };
+  return sharp(path, { failOn, limitInputPixels: LIMITS.imagePixels })
+    .autoOrient()
+    .resize(longEdgePx, longEdgePx, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg(jpegOptions)
+    .toBuffer({ resolveWithObject: true });
 }
 
 /** Tolerates decoder warnings, which intact photos from some phones raise. */
 export function encodePhoto(path: string): Promise<EncodedJpeg> {
-  return encodeJpeg(path, PHOTO_LONG_EDGE_PX, "error");
+  return limitConversions(() => encodeJpeg(path, PHOTO_LONG_EDGE_PX, "error"));
 }
 
 /** Tolerates damaged pixel data, as the viewers of the stored original do. */
 export function encodeThumbnail(path: string): Promise<EncodedJpeg> {
-  return encodeJpeg(path, THUMBNAIL_LONG_EDGE_PX, "none");
+  return limitThumbnails(() =>
+    encodeJpeg(path, THUMBNAIL_LONG_EDGE_PX, "none"),
+  );
 }

@@ -97,7 +97,7 @@ export async function listOrders(
      LIMIT $10`,
     [
       ...toActorValues(actor),
-      status.length > 0 ? status : PLACED_STATUSES,
+      status.length > 0 ? [...new Set(status)] : PLACED_STATUSES,
       patientId,
       unread,
       orderNumber,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ADDRESS, generateEmail, sendInvitation } from "../support/accounts";
-import { createPatient, getOwnPatient } from "../support/orders";
+import { createPatientRecord, getOwnPatient } from "../support/orders";
 import type { AccessRule, Callers } from "./fixture";
 
 const SIGNED_IN = { others: 200 };
@@ -9,7 +9,7 @@ const WITHOUT_TEAM = { noClinic: 403, patient: 403, otherPatient: 403 };
 const WITHOUT_CLINIC = { ...WITHOUT_TEAM, lab: 403 };
 
 const createClinicPatient = async ({ creator }: Callers) => ({
-  patientId: (await createPatient(creator)).id,
+  patientId: (await createPatientRecord(creator)).id,
 });
 const getDirectPatient = async ({ patient }: Callers) => ({
   patientId: (await getOwnPatient(patient)).id,

@@ -25,7 +25,7 @@ export const COMPLETE_FIELDS = {
   shipAddress: ADDRESS,
 };
 
-export async function createPatient(
+export async function createPatientRecord(
   { api }: Client,
   fields = {},
 ): Promise<Patient> {
@@ -54,7 +54,8 @@ export async function createDraft(
   client: Client,
   fields: Partial<Order> = {},
 ): Promise<Order> {
-  const getPatient = client.role === "patient" ? getOwnPatient : createPatient;
+  const getPatient =
+    client.role === "patient" ? getOwnPatient : createPatientRecord;
   const patientId = fields.patientId ?? (await getPatient(client)).id;
   const { body } = await client.api
     .put(`/orders/${randomUUID()}`)

@@ -10,7 +10,7 @@ import { createPdf } from "../../__tests__/support/files";
 import {
   createCompleteDraft,
   createDraft,
-  createPatient,
+  createPatientRecord,
   createPlacedOrder,
   createStagedPhoto,
   moveOrder,
@@ -105,7 +105,7 @@ describe("the work ticket", () => {
   });
 
   test("keeps users' text as text", async () => {
-    const patient = await createPatient(clinician, { fullName: MARKUP });
+    const patient = await createPatientRecord(clinician, { fullName: MARKUP });
     const { id } = await createPlacedOrder(clinician, {
       patientId: patient.id,
       prescription: MARKUP,

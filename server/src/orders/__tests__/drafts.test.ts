@@ -7,7 +7,7 @@ import {
 import { expectRefusal, getOutcome } from "../../__tests__/support/assertions";
 import {
   COMPLETE_FIELDS,
-  createPatient,
+  createPatientRecord,
   createPlacedOrder,
   getOrder,
 } from "../../__tests__/support/orders";
@@ -20,7 +20,7 @@ let orderId: string;
 
 beforeEach(async () => {
   clinician = await createClinician(server);
-  patientId = (await createPatient(clinician)).id;
+  patientId = (await createPatientRecord(clinician)).id;
   orderId = randomUUID();
 });
 
@@ -94,7 +94,7 @@ test("parallel first saves leave the highest revision", async () => {
 });
 
 test("refuses another clinic's patient", async () => {
-  const patient = await createPatient(await createClinician(server));
+  const patient = await createPatientRecord(await createClinician(server));
 
   await expectRefusal(
     saveDraft({ patientId: patient.id }),

@@ -13,7 +13,7 @@ import {
 import { expectRefusal, getIds } from "../../__tests__/support/assertions";
 import {
   createDraft,
-  createPatient,
+  createPatientRecord,
   createPlacedOrder,
   moveOrder,
   sendFollowUp,
@@ -51,7 +51,9 @@ beforeAll(async () => {
   ]);
   await server.pool.query("SELECT setval('order_numbers', 122)");
   for (const fullName of PATIENT_NAMES) {
-    const { id: patientId } = await createPatient(clinician, { fullName });
+    const { id: patientId } = await createPatientRecord(clinician, {
+      fullName,
+    });
     clinicOrders.push(await createPlacedOrder(clinician, { patientId }));
   }
   directOrder = await createPlacedOrder(patient);
@@ -95,6 +97,12 @@ test("a clinic sees its own placed orders, newest first", async () => {
 test("drafts are listed on request, before placed orders", async () => {
   expect(await listIds(clinician, "status=draft,cancelled")).toEqual([
     draft.id,
+    clinicOrders[2].id,
+  ]);
+});
+
+test("a status named twice lists its orders once", async () => {
+  expect(await listIds(lab, "status=cancelled,cancelled")).toEqual([
     clinicOrders[2].id,
   ]);
 });

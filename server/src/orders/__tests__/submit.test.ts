@@ -8,7 +8,7 @@ import {
 import { expectRefusal, getIds } from "../../__tests__/support/assertions";
 import {
   createCompleteDraft,
-  createPatient,
+  createPatientRecord,
   createPlacedOrder,
   getOrder,
   moveOrder,
@@ -91,7 +91,9 @@ test("an attached pressure scan becomes pressureScanId", async () => {
 });
 
 test("later edits to the patient and clinic change no placed order", async () => {
-  const patient = await createPatient(clinician, { dateOfBirth: "1980-03-01" });
+  const patient = await createPatientRecord(clinician, {
+    dateOfBirth: "1980-03-01",
+  });
   const order = await createPlacedOrder(clinician, { patientId: patient.id });
 
   await clinician.api

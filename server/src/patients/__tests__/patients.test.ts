@@ -10,7 +10,7 @@ import { expectRefusal, getOutcome } from "../../__tests__/support/assertions";
 import {
   createCompleteDraft,
   createDraft,
-  createPatient,
+  createPatientRecord,
   createPlacedOrder,
   getOwnPatient,
   moveOrder,
@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 function createPatients(...names: string[]) {
   return Promise.all(
-    names.map((fullName) => createPatient(clinician, { fullName })),
+    names.map((fullName) => createPatientRecord(clinician, { fullName })),
   );
 }
 
@@ -43,7 +43,7 @@ function deletePatient(patientId: string) {
 }
 
 test("a resent patient is stored once", async () => {
-  const patient = await createPatient(clinician, {
+  const patient = await createPatientRecord(clinician, {
     dateOfBirth: "1980-03-01",
     address: ADDRESS,
   });
