@@ -2,12 +2,10 @@ import {
   CachesDirectoryPath,
   copyFile,
   mkdir,
-  moveFile,
 } from "@dr.pogodin/react-native-fs";
 import { saveDocuments } from "@react-native-documents/picker";
 import { viewDocument } from "@react-native-documents/viewer";
 import { Mutex } from "async-mutex";
-import { generatePDF } from "react-native-html-to-pdf";
 import type { ExportedFile, FileExporter } from "../../core/device";
 import { isCancellation } from "./document-cancellation";
 import {
@@ -17,28 +15,15 @@ import {
 } from "./file-paths";
 import { phoneFileStore } from "./phone-file-store";
 
-/** A4 in points. Padding and color apply to iOS, which ignores the page's `@page` rule. */
-const PDF_PAGE = {
-  width: 595,
-  height: 842,
-  padding: 34,
-  bgColor: "#FFFFFF",
-  shouldPrintBackgrounds: true,
-};
-
 /**
  * The system shows a file's name on disk, so it gets a copy called `fileName`.
  * A viewer reads that copy after the call returns: the next export deletes it.
  */
-async function prepareExportPath(fileName: string): Promise<string> {
+async function copyForExport(file: ExportedFile): Promise<string> {
   const directory = `${CachesDirectoryPath}/export`;
+  const exportPath = `${directory}/${file.fileName}`;
   await unlinkIfPresent(directory);
   await mkdir(directory);
-  return `${directory}/${fileName}`;
-}
-
-async function copyForExport(file: ExportedFile): Promise<string> {
-  const exportPath = await prepareExportPath(file.fileName);
   await copyFile(resolveStorePath(file.path), exportPath);
   return exportPath;
 }
@@ -65,23 +50,12 @@ async function openFile(file: ExportedFile): Promise<void> {
   await viewDocument({ uri, mimeType: file.mime });
 }
 
-/** Renders a PDF for the system's viewer, whose menu prints it. */
-async function printPage({ path, fileName }: ExportedFile): Promise<void> {
-  const html = await phoneFileStore.readText(path);
-  const { filePath } = await generatePDF({ html, ...PDF_PAGE });
-  const exportPath = await prepareExportPath(
-    `${fileName.replace(/\.html$/, "")}.pdf`,
-  );
-  await moveFile(filePath, exportPath);
-  const uri = convertPathToUri(exportPath);
-  await viewDocument({ uri, mimeType: "application/pdf" });
-}
-
 /** Exports share one directory, and the system shows one dialog at a time. */
 const exportMutex = new Mutex();
 
 export const phoneExporter: FileExporter = {
   saveFile: (file) => exportMutex.runExclusive(() => saveFile(file)),
   openFile: (file) => exportMutex.runExclusive(() => openFile(file)),
-  printPage: (file) => exportMutex.runExclusive(() => printPage(file)),
+  // Quick Look and Android browsers print from their share menu.
+  printPage: (file) => exportMutex.runExclusive(() => openFile(file)),
 };

@@ -1,6 +1,5 @@
 import { fileURLToPath } from "node:url";
 import { viewDocument } from "@react-native-documents/viewer";
-import { generatePDF } from "react-native-html-to-pdf";
 import { fakeDisk } from "../../../../../dev/phone/fake-native-fs";
 import { resolveStorePath } from "../file-paths";
 import { phoneExporter as exporter } from "../phone-exporter";
@@ -9,7 +8,7 @@ import {
   CANCELLATION_ERROR,
   nativeDocumentPicker,
 } from "./mock-document-picker";
-import { PLATFORMS, selectPlatform, writeCacheFile } from "./phone-fixtures";
+import { PLATFORMS, selectPlatform } from "./phone-fixtures";
 
 jest.mock("@dr.pogodin/react-native-fs", () =>
   jest.requireActual("../../../../../dev/phone/fake-native-fs"),
@@ -20,7 +19,6 @@ jest.mock("@react-native-documents/picker", () =>
 jest.mock("@react-native-documents/viewer", () => ({
   viewDocument: jest.fn(),
 }));
-jest.mock("react-native-html-to-pdf", () => ({ generatePDF: jest.fn() }));
 
 const SCAN = {
   path: "user/1",
@@ -98,11 +96,7 @@ describe.each(PLATFORMS)("exporter on %s", (platform) => {
     });
   });
 
-  it("shows a page as a PDF for printing", async () => {
-    generatePDF.mockImplementation(async ({ html }) => ({
-      filePath: writeCacheFile("PDF_1.pdf", `PDF of ${html}`),
-    }));
-
+  it("opens a printable page in the system viewer", async () => {
     await exporter.printPage({
       path: SCAN.path,
       fileName: "ticket.html",
@@ -110,10 +104,10 @@ describe.each(PLATFORMS)("exporter on %s", (platform) => {
     });
 
     const [{ uri, mimeType }] = viewDocument.mock.lastCall;
-    expect(mimeType).toBe("application/pdf");
+    expect(mimeType).toBe("text/html");
     expect(describeFileUri(uri)).toEqual({
-      name: "ticket.pdf",
-      content: "PDF of content",
+      name: "ticket.html",
+      content: "content",
     });
   });
 });
