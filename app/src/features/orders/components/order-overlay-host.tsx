@@ -42,7 +42,7 @@ export function OrderOverlayHost({
       {children}
       {request && (
         <OpenOverlay
-          key={request.orderId}
+          key={`overlay-${request.orderId}`}
           {...request}
           onClose={() =>
             setRequest((current) => (current === request ? null : current))

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
+import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from "react";
 import type { FlatList, View } from "react-native";
 import { useIsWide } from "../../../components";
 import { useShortcut } from "./use-shortcut";
@@ -24,13 +24,13 @@ export function useListShortcuts<Item extends { readonly id: string }>({
   const isEnabled = useIsWide();
   const listRef = useRef<FlatList<Item>>(null);
   const selectedRowRef = useRef<View>(null);
-  const isFocusPendingRef = useRef(false);
+  const idToFocusRef = useRef<string>(null);
   const selectedIndex = items.findIndex(({ id }) => id === selectedId);
 
   function moveSelection(step: 1 | -1): void {
     const index = Math.max(0, selectedIndex + step);
     if (index === selectedIndex || index >= items.length) return;
-    isFocusPendingRef.current = true;
+    idToFocusRef.current = items[index].id;
     onSelect(items[index].id);
   }
 
@@ -46,9 +46,10 @@ export function useListShortcuts<Item extends { readonly id: string }>({
   useShortcut("ArrowLeft", revealSelectedRow, { isEnabled });
 
   const followSelection = useEffectEvent(revealSelectedRow);
-  useEffect(() => {
-    if (isFocusPendingRef.current) followSelection();
-    isFocusPendingRef.current = false;
+  useLayoutEffect(() => {
+    if (idToFocusRef.current !== selectedId) return;
+    idToFocusRef.current = null;
+    followSelection();
   }, [selectedId]);
 
   return { listRef, selectedRowRef };

@@ -16,7 +16,7 @@ interface OrderHeadingProps {
   readonly order: OrderDetail;
   /** False where a top bar already shows it. */
   readonly showsNumber: boolean;
-  /** Takes the place of the status pill. */
+
   readonly toolbar?: ReactElement;
 }
 
@@ -52,6 +52,7 @@ export function OrderHeading({
               {caption}
             </AppText>
           )}
+          {isLab && toolbar && <OrderStatusPill status={order.status} />}
           {isLab && isDirect && (
             <Pill tone="neutral" icon={House} label={t("format.directOrder")} />
           )}

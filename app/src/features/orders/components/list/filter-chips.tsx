@@ -31,7 +31,12 @@ export function OrderFilterChips({
   }
 
   const chips = (
-    <Row role="radiogroup" aria-label={t("filter.label")} wraps={isWide}>
+    <Row
+      role="radiogroup"
+      aria-label={t("filter.label")}
+      wraps={isWide}
+      style={isWide && styles.wrapped}
+    >
       {filterNames.map((filterName) => (
         <Chip
           key={filterName}
@@ -61,6 +66,7 @@ export function OrderFilterChips({
 }
 
 const styles = StyleSheet.create({
+  wrapped: { gap: 6 },
   scroller: { flexGrow: 0, marginHorizontal: -space.lg },
   scrollerContent: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

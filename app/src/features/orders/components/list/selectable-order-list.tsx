@@ -1,4 +1,3 @@
-import type { Order } from "@solewright/domain";
 import {
   useEffect,
   type ComponentType,
