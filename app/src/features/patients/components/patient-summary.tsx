@@ -80,6 +80,9 @@ export function PatientSummary({
       <Card>
         <ContactDetails patient={patient} />
         <Divider />
+        {deletion.refusalMessage !== undefined && (
+          <Notice tone="danger" message={deletion.refusalMessage} />
+        )}
         <Row wraps isSpread style={styles.actions}>
           <TextButton icon={Pencil} label={t("page.edit")} onPress={onEdit} />
           <TextButton
@@ -91,9 +94,6 @@ export function PatientSummary({
           />
         </Row>
       </Card>
-      {deletion.refusalMessage !== undefined && (
-        <Notice tone="danger" message={deletion.refusalMessage} />
-      )}
     </>
   );
 }

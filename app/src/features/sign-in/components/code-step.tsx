@@ -34,6 +34,16 @@ interface CodeStepProps {
   readonly onChangeEmail: () => void;
 }
 
+/** A whole code pasted after earlier digits replaces them. */
+function parseCodeInput(text: string, previousCode: string): string {
+  const digits = normalizeSignInCode(text);
+  const addedDigits = digits.slice(previousCode.length);
+  return digits.startsWith(previousCode) &&
+    addedDigits.length === SIGN_IN_CODE_LENGTH
+    ? addedDigits
+    : digits;
+}
+
 export function CodeStep({
   email,
   isResumingSignUp,
@@ -53,9 +63,10 @@ export function CodeStep({
   const submission = useFormSubmission(form, ({ code }) => onSubmit(code));
 
   function changeCode(text: string): void {
-    const code = normalizeSignInCode(text);
+    const previousCode = form.getValues("code");
+    const code = parseCodeInput(text, previousCode);
     // A typed space changes no digit, and must not use up an attempt.
-    if (code === form.getValues("code")) return;
+    if (code === previousCode) return;
     form.clearErrors();
     form.setValue("code", code);
     if (code.length >= SIGN_IN_CODE_LENGTH) submission.submitForm();
