@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Device } from "../../../app/src/core/device";
 
-export type ServiceDevice = Pick<
+type ServiceDevice = Pick<
   Device,
   "files" | "secrets" | "instances" | "network"
 >;

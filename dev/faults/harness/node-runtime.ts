@@ -1,3 +1,9 @@
+import {
+  clearInterval,
+  clearTimeout,
+  setInterval,
+  setTimeout,
+} from "node:timers";
 import { timeoutManager } from "@tanstack/react-query";
 import { WebSocket } from "ws";
 

@@ -1,3 +1,2 @@
-export type { Outbox } from "./outbox";
 export type { OutboxFollowUp, OutboxItem, OutboxPhoto } from "./outbox-item";
 export * from "./use-outbox";

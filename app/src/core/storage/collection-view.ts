@@ -15,7 +15,7 @@ export interface CollectionState<T> {
   readonly hasSaveFailure: boolean;
 }
 
-export interface RecordEntry<T> {
+interface RecordEntry<T> {
   storedRecord: T | null;
   isDamaged: boolean;
   hasSaveFailure: boolean;
