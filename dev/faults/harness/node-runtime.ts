@@ -1,9 +1,3 @@
-import {
-  clearInterval,
-  clearTimeout,
-  setInterval,
-  setTimeout,
-} from "node:timers";
 import { timeoutManager } from "@tanstack/react-query";
 import { WebSocket } from "ws";
 
@@ -16,10 +10,16 @@ class AppWebSocket extends WebSocket {
 }
 Object.assign(globalThis, { WebSocket: AppWebSocket });
 
+/** `timer` is untyped because React Native's declarations make it a number. */
+function unrefTimer(timer: unknown): NodeJS.Timeout {
+  return (timer as NodeJS.Timeout).unref();
+}
+
 // A killed app never clears its query cache, whose timers would keep Node running for days.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
+  setInterval: (callback, delayMs) =>
+    unrefTimer(setInterval(callback, delayMs)),
   clearTimeout,
   clearInterval,
 });
