@@ -1,10 +1,15 @@
 import { createHttpApi } from "../../app/src/core/api/http-api";
-import { startLocalServer, type LocalServerOptions } from "../local-server";
-import { startSmtpInbox } from "../mail";
+import {
+  startLocalServer,
+  type LocalServer,
+  type LocalServerOptions,
+} from "../local-server";
+import { startSmtpInbox, type SmtpInbox } from "../mail";
 import type { BackendDriver } from "./backend-driver";
 
-export interface ServerDriver extends BackendDriver {
-  readonly url: string;
+export interface ServerDriver
+  extends BackendDriver, Pick<LocalServer, "url" | "pool"> {
+  readonly smtpInbox: SmtpInbox;
   readonly close: () => Promise<void>;
 }
 
@@ -19,6 +24,8 @@ export async function startServerDriver(
 
   return {
     url: server.url,
+    pool: server.pool,
+    smtpInbox,
     inbox: {
       listMessages: () =>
         Promise.resolve(

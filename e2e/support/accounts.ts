@@ -1,6 +1,12 @@
-import { CONSENT_VERSION, toSearchTerms } from "@solewright/domain";
-import { createHttpApi } from "../../app/src/core/api/http-api";
+import { toSearchTerms } from "@solewright/domain";
+import {
+  signUpClinicOwner,
+  signUpColleague,
+  signUpLabMember,
+  signUpUser,
+} from "../../dev/backends/accounts";
 import { createMemoryDevice } from "../../dev/memory-device";
+import { signInByCode } from "../../dev/test-logins";
 
 export const CLINIC_ADDRESS = {
   recipient: "Harbour Physio",
@@ -10,67 +16,59 @@ export const CLINIC_ADDRESS = {
   country: "IE",
 };
 
-/** Signs in through the app's own HTTP client, with the code from the inbox. */
+/** Signs in through the app's own HTTP client, without recording consent. */
 export async function signInByApi(backend, email, signUpFields = {}) {
   const device = createMemoryDevice();
-  const client = createHttpApi({ serverUrl: backend.url, device });
-  await client.requestCode(email);
-  const user = await client.verifyCode({
+  const client = backend.createClient(device);
+  const user = await signInByCode(client, backend.inbox, {
     email,
-    code: backend.inbox.getLatestCode(email),
     ...signUpFields,
   });
   return { email, user, device, api: client.createUserApi(user.id) };
 }
 
-function toEmail(displayName) {
-  return `${toSearchTerms(displayName).join(".")}@example.com`;
+async function createAccount(defaultName, profile, signUp) {
+  const {
+    displayName = defaultName,
+    email = `${toSearchTerms(displayName).join(".")}@example.com`,
+  } = profile;
+  return { email, ...(await signUp({ email, displayName })) };
 }
 
-async function signUp(backend, email, signUpFields) {
-  const account = await signInByApi(backend, email, signUpFields);
-  return { ...account, user: await account.api.recordConsent(CONSENT_VERSION) };
-}
-
-export function createClinicianWithoutClinic(
-  backend,
-  { displayName = "Ana Ferreira", email = toEmail(displayName) } = {},
-) {
-  return signUp(backend, email, { role: "clinic", displayName });
+export function createClinicianWithoutClinic(backend, profile = {}) {
+  return createAccount("Ana Ferreira", profile, (login) =>
+    signUpUser(backend, { ...login, role: "clinic" }),
+  );
 }
 
 export async function createClinician(
   backend,
-  { clinicName = "Harbour Physio", ...profile } = {},
+  { clinicName: name = "Harbour Physio", ...profile } = {},
 ) {
-  const account = await createClinicianWithoutClinic(backend, profile);
-  const clinic = await account.api.createClinic({
-    name: clinicName,
-    defaultAddress: { ...CLINIC_ADDRESS, recipient: clinicName },
-  });
-  return { ...account, clinic, user: await account.api.getCurrentUser() };
+  const defaultAddress = { ...CLINIC_ADDRESS, recipient: name };
+  const account = await createAccount("Ana Ferreira", profile, (login) =>
+    signUpClinicOwner(backend, login, { name, defaultAddress }),
+  );
+  return {
+    ...account,
+    clinic: await account.api.getClinic(account.user.clinicId),
+  };
 }
 
-export async function createColleague(
-  backend,
-  inviter,
-  { displayName = "Liam Byrne", email = toEmail(displayName) } = {},
-) {
-  const invitation = await inviter.api.sendInvitation(email);
-  return signUp(backend, email, { invitationId: invitation.id, displayName });
+export function createColleague(backend, inviter, profile = {}) {
+  return createAccount("Liam Byrne", profile, (login) =>
+    signUpColleague(backend, login, inviter),
+  );
 }
 
-export function createDirectPatient(
-  backend,
-  { displayName = "George Pappas", email = toEmail(displayName) } = {},
-) {
-  return signUp(backend, email, { role: "patient", displayName });
+export function createDirectPatient(backend, profile = {}) {
+  return createAccount("George Pappas", profile, (login) =>
+    signUpUser(backend, { ...login, role: "patient" }),
+  );
 }
 
-export async function createLabMember(
-  backend,
-  { displayName = "Marta Keller", email = toEmail(displayName) } = {},
-) {
-  const invitation = await backend.inviteLabMember(email);
-  return signUp(backend, email, { invitationId: invitation.id, displayName });
+export function createLabMember(backend, profile = {}) {
+  return createAccount("Marta Keller", profile, (login) =>
+    signUpLabMember(backend, login),
+  );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { GUIDED_SLOTS } from "@solewright/domain";
+import { uploadFile as uploadBlob } from "../../dev/backends/accounts";
 import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
 import { CLINIC_ADDRESS } from "./accounts";
 
@@ -18,15 +19,8 @@ export function addPatient({ api }, fields = {}) {
   });
 }
 
-export async function uploadFile({ api, device }, orderId, bytes, fields) {
-  const id = randomUUID();
-  await device.files.writeBlob(id, new Blob([bytes]));
-  return api.uploadMedia(orderId, {
-    id,
-    path: id,
-    mime: "image/jpeg",
-    ...fields,
-  });
+export function uploadFile(account, orderId, bytes, fields) {
+  return uploadBlob(account, orderId, new Blob([bytes]), fields);
 }
 
 async function getOrderPatient(account, fullName) {
