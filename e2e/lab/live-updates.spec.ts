@@ -2,7 +2,7 @@ import { pickFiles } from "../support/camera";
 import {
   addFollowUpByApi,
   createPhotoFiles,
-  DESK,
+  DESKTOP,
   disconnectNetwork,
   expect,
   getButton,
@@ -23,7 +23,7 @@ test("check 7: a follow-up with a photo reaches the lab's open queue without a r
   labMember,
   orderPage,
 }) => {
-  const labPage = await openApp(labMember, DESK);
+  const labPage = await openApp(labMember, DESKTOP);
   await waitUntilLive(labPage);
   await expect(getRow(labPage, "Maya Okafor")).toBeVisible();
 
@@ -52,7 +52,7 @@ test('a follow-up on a delivered order counts under "Unread" until it is opened'
 }) => {
   for (const to of ["in_production", "shipped", "delivered"])
     await labMember.api.changeStatus(order.id, { to });
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await addFollowUpByApi(clinician, order, { note: "The left one rubs." });
 
   await getFilter(page, "Unread 1").click();
@@ -67,7 +67,7 @@ test('a follow-up on a delivered order counts under "Unread" until it is opened'
 });
 
 test("a follow-up on the order that an unattended desk shows stays unread", async ({
-  deskPage: page,
+  labPage: page,
   clinician,
   order,
 }) => {
@@ -87,7 +87,7 @@ test("rows that leave or join the queue move neither the view nor the selection"
   order,
 }) => {
   const copyIds = await insertOrderCopies(backend, order, 120);
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await waitUntilLive(page);
   await getRow(page, order.number).hover();
   const row = getRow(page, /Patient 70 /);
@@ -116,7 +116,7 @@ test("a silently dead socket is replaced, and the queue catches up", async ({
 }) => {
   const connections = [];
   const page = await openApp(labMember, {
-    ...DESK,
+    ...DESKTOP,
     async prepareContext(context) {
       await context.clock.install();
       await context.routeWebSocket("**/live", (socket) =>
@@ -136,7 +136,7 @@ test("a silently dead socket is replaced, and the queue catches up", async ({
 });
 
 test("the queue says when it is not live and catches up on reconnect", async ({
-  deskPage: page,
+  labPage: page,
   clinician,
 }) => {
   await disconnectNetwork(page);

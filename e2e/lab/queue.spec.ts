@@ -1,7 +1,7 @@
 import { createClinician } from "../support";
 import {
   auditScreen,
-  DESK,
+  DESKTOP,
   expect,
   getButton,
   getFilter,
@@ -26,7 +26,7 @@ test("an order arrives in an open, empty queue", async ({
   labMember,
   clinician,
 }) => {
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await waitUntilLive(page);
   await expect(getVisibleText(page, "No open orders")).toBeVisible();
   await auditScreen(page, "lab-empty");
@@ -51,7 +51,7 @@ test("the queue lists and counts open orders, oldest first", async ({
   await labMember.api.changeStatus(started.id, { to: "in_production" });
   await labMember.api.changeStatus(cancelled.id, { to: "cancelled" });
 
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
 
   await expect(getRow(page, "ORD-")).toHaveText([
     /ORD-000001/,
@@ -74,7 +74,7 @@ test("search finds orders by clinic", async ({
     clinicName: "Northgate",
   });
   await placeOrder(otherClinician, { patientName: "Walter Achterberg" });
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await expect(getRow(page, order.number)).toBeVisible();
 
   await page.keyboard.type("/northg");
@@ -88,7 +88,7 @@ test("a search that misses under a filter offers all orders", async ({
   order,
 }) => {
   await labMember.api.changeStatus(order.id, { to: "cancelled" });
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await page.getByRole("searchbox").fill("okafor");
   await expect(getButton(page, "Search all orders")).toBeVisible();
   await auditScreen(page, "lab-no-match");
@@ -116,14 +116,14 @@ test("a phone shows the queue and then the order", async ({
   await expect(getRow(page, order.number)).toBeVisible();
 });
 
-test("the arrow keys walk the queue and keep the selected row in view", async ({
+test("the arrow keys move the selection and keep the selected row in view", async ({
   backend,
   openApp,
   labMember,
   order,
 }) => {
   await insertOrderCopies(backend, order, 20);
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await expect(getRow(page, "Patient 20")).toBeAttached();
 
   for (let index = 0; index < 16; index++)
@@ -140,7 +140,7 @@ test("an order goes into production by keyboard alone", async ({
   labMember,
   order,
 }) => {
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await expect(getRow(page, order.number)).toBeVisible();
 
   await page.keyboard.press("ArrowDown");
@@ -161,7 +161,7 @@ test("the arrow keys pause under a dialog and on another screen", async ({
   order,
 }) => {
   await placeOrder(clinician, { patientName: "Priya Raman" });
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await getRow(page, order.number).click();
 
   await getButton(page, "Start production").click();
@@ -183,7 +183,7 @@ test("a queue of 5,000 orders loads further pages and mounts only the rows near 
   order,
 }) => {
   await insertOrderCopies(backend, order, 5000);
-  const page = await openApp(labMember, DESK);
+  const page = await openApp(labMember, DESKTOP);
   await getRow(page, order.number).hover();
 
   const laterRow = page.getByText(/^Patient [3-9]\d\d$/).first();

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
 import {
   test as baseTest,
@@ -7,14 +6,14 @@ import {
   createLabMember,
   expect,
   placeOrder,
-  uploadFile,
 } from "../support";
 import { getButton, getTextbox } from "../support/wizard";
 
 export { auditScreen, expect, placeOrder } from "../support";
 export { getButton, getTextbox, getVisibleText } from "../support/wizard";
+export { addFollowUpByApi, recordPaymentByApi } from "./order-activity";
 
-export const DESK = { viewport: { width: 1280, height: 800 } };
+export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 export const LONG_NAME =
   "Maria-Alexandra Wolfeschlegelsteinhausen-Bergerdorff de la Cruz";
 export const NON_LATIN_NAME = "محمد عبد الرحمن 山田太郎";
@@ -34,9 +33,9 @@ export const test = baseTest.extend({
   /** The clinician's phone, showing `order`. */
   orderPage: async ({ openApp, clinician, order }, provide) =>
     provide(await openOrder(openApp, clinician, order)),
-  /** The lab's desk, showing `order` beside a live queue. */
-  async deskPage({ openApp, labMember, order }, provide) {
-    const page = await openOrder(openApp, labMember, order, DESK);
+  /** The lab's desktop, showing `order` beside a live queue. */
+  async labPage({ openApp, labMember, order }, provide) {
+    const page = await openOrder(openApp, labMember, order, DESKTOP);
     await waitUntilLive(page);
     await provide(page);
   },
@@ -108,39 +107,6 @@ export async function writeFollowUp(page, note) {
   await getButton(page, "Add follow-up").click();
   await getTextbox(page, "Note").fill(note);
   await getButton(page, "Send follow-up").click();
-}
-
-export function recordPaymentByApi({ api }, order, amountMinor, fields = {}) {
-  return api.recordPayment(order.id, {
-    id: randomUUID(),
-    amountMinor,
-    currency: "EUR",
-    method: "card",
-    paidOn: "2026-01-05",
-    ...fields,
-  });
-}
-
-export async function addFollowUpByApi(
-  account,
-  order,
-  { photoCount = 0, replacesSlot = undefined, ...fields },
-) {
-  const uploadPhoto = async () =>
-    uploadFile(
-      account,
-      order.id,
-      await renderSamplePhoto(replacesSlot ?? "shoe"),
-      { kind: "followup", replacesSlot },
-    );
-  const media = await Promise.all(
-    Array.from({ length: photoCount }, uploadPhoto),
-  );
-  return account.api.addFollowUp(order.id, {
-    id: randomUUID(),
-    mediaIds: media.map(({ id }) => id),
-    ...fields,
-  });
 }
 
 export async function createPhotoFiles(fileCount) {

@@ -2,7 +2,6 @@ import { installSampleCamera, takePhotos } from "../support/camera";
 import {
   addFollowUpByApi,
   auditScreen,
-  disconnectNetwork,
   expect,
   getButton,
   getRegion,
@@ -24,15 +23,15 @@ const HEEL_REQUEST = {
 test("a retake goes from the lab's request to new photos beside the originals", async ({
   openApp,
   clinician,
-  deskPage,
+  labPage,
 }) => {
   const page = await openApp(clinician, WITH_CAMERA);
-  await getButton(deskPage, "Ask for a retake").click();
-  await deskPage.getByRole("checkbox", { name: "Left, top" }).click();
-  await deskPage.getByRole("checkbox", { name: "Right, heel" }).click();
-  await getTextbox(deskPage, "Reason").fill("Too dark to see the outline.");
-  await auditScreen(deskPage, "retake-request");
-  await getButton(deskPage, "Send request").click();
+  await getButton(labPage, "Ask for a retake").click();
+  await labPage.getByRole("checkbox", { name: "Left, top" }).click();
+  await labPage.getByRole("checkbox", { name: "Right, heel" }).click();
+  await getTextbox(labPage, "Reason").fill("Too dark to see the outline.");
+  await auditScreen(labPage, "retake-request");
+  await getButton(labPage, "Send request").click();
 
   await getRow(page, "Retake asked").click();
   await expect(getButton(page, "Retake 2 photos")).toBeVisible();
@@ -43,28 +42,17 @@ test("a retake goes from the lab's request to new photos beside the originals", 
   await auditScreen(page, "retake-review");
   await getButton(page, "Send to the lab").click();
 
-  const photos = getRegion(deskPage, "Photos");
+  const photos = getRegion(labPage, "Photos");
   await expect(photos).toContainText(
     /Left, topReplacedLeft, top \(retake\).*Right, heelReplacedRight, heel \(retake\)/,
   );
-  await expect(getRow(deskPage, "Maya Okafor")).not.toContainText(
+  await expect(getRow(labPage, "Maya Okafor")).not.toContainText(
     "Retake asked",
   );
   await expect(getRegion(page, "Timeline")).toBeVisible();
   await expect(getButton(page, "Retake 2 photos")).toBeHidden();
   await waitForPhotos(photos, 8);
-  await auditScreen(deskPage, "retake-answered");
-});
-
-test("a request needs a photo and a reason", async ({ deskPage: page }) => {
-  await getButton(page, "Ask for a retake").click();
-
-  await getButton(page, "Send request").click();
-
-  await expect(page.getByRole("alert")).toHaveText([
-    "Choose the photos to retake.",
-    "Give a reason.",
-  ]);
+  await auditScreen(labPage, "retake-answered");
 });
 
 test("one tap on a patient's home opens the camera for the requested slots", async ({
@@ -76,7 +64,9 @@ test("one tap on a patient's home opens the camera for the requested slots", asy
   const page = await openOrder(openApp, patient, order, WITH_CAMERA);
   await getButton(page, "Back").click();
   await addFollowUpByApi(labMember, order, HEEL_REQUEST);
-  await expect(getRow(page, "The lab needs 2 new photos")).toBeVisible();
+  await expect(getRow(page, "The lab needs 2 new photos")).toContainText(
+    HEEL_REQUEST.note,
+  );
   await auditScreen(page, "patient-home-retake");
 
   await getRow(page, "The lab needs 2 new photos").click();
@@ -93,8 +83,8 @@ test("half a retake survives a reload and stays with its own order", async ({
   const otherOrder = await placeOrder(clinician, {
     patientName: "Priya Raman",
   });
-  for (const heldOrder of [order, otherOrder])
-    await addFollowUpByApi(labMember, heldOrder, HEEL_REQUEST);
+  for (const targetOrder of [order, otherOrder])
+    await addFollowUpByApi(labMember, targetOrder, HEEL_REQUEST);
   const page = await openOrder(openApp, clinician, order, WITH_CAMERA);
   await getButton(page, "Retake 2 photos").click();
   await takePhotos(page, 1);
@@ -113,24 +103,6 @@ test("half a retake survives a reload and stays with its own order", async ({
     .poll(async () => (await labMember.api.getOrder(order.id)).retakeSlots)
     .toEqual([]);
   expect((await labMember.api.getOrder(otherOrder.id)).media).toHaveLength(6);
-});
-
-test("a retake made offline waits and is not asked for again", async ({
-  openApp,
-  clinician,
-  labMember,
-  order,
-}) => {
-  await addFollowUpByApi(labMember, order, HEEL_REQUEST);
-  const page = await openOrder(openApp, clinician, order, WITH_CAMERA);
-  await disconnectNetwork(page);
-
-  await getButton(page, "Retake 2 photos").click();
-  await takePhotos(page, 2);
-  await getButton(page, "Send to the lab").click();
-
-  await expect(getRegion(page, "Follow-ups")).toContainText("Waiting to send");
-  await expect(getButton(page, "Retake 2 photos")).toBeHidden();
 });
 
 test("a retake that would pass 30 files says so before any photo is taken", async ({

@@ -31,6 +31,7 @@ export {
   usePatientOrders,
 } from "./hooks/order-queries";
 export { useCancelAction } from "./hooks/use-cancel-action";
+export { useKnownOrder } from "./hooks/use-known-order";
 export { useListShortcuts } from "./hooks/use-list-shortcuts";
 export { useOrderSearch, type OrderSearch } from "./hooks/use-order-search";
 export { useOrderWrite } from "./hooks/use-order-write";

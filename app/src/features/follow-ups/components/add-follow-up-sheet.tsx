@@ -24,11 +24,14 @@ import { StagedPhotosField } from "./staged-photos-field";
 
 interface AddFollowUpSheetProps {
   readonly order: OrderDetail;
+  /** False while `order.media` has not loaded. */
+  readonly isFileCountKnown: boolean;
   readonly onClose: () => void;
 }
 
 export function AddFollowUpSheet({
   order,
+  isFileCountKnown,
   onClose,
 }: AddFollowUpSheetProps): ReactElement {
   const { t } = useTranslation("followUps");
@@ -37,6 +40,7 @@ export function AddFollowUpSheet({
   const remainingFileCount = useRemainingFileCount(order);
   const staging = useStagedPhotos();
   const { photos } = staging;
+  const isPreparing = staging.preparingIds.length > 0;
   const [id] = useState(() => createUuid());
   const form = useForm<FollowUpInput>({
     resolver: yupResolver(followUpSchema),
@@ -54,6 +58,7 @@ export function AddFollowUpSheet({
   }, [photos, setValue, clearErrors]);
 
   const submission = useFormSubmission(form, async ({ note }) => {
+    if (isPreparing) return;
     await outbox.enqueueFollowUp(order.id, {
       id,
       note,
@@ -63,16 +68,12 @@ export function AddFollowUpSheet({
     onClose();
     showSuccess(t("form.saved"));
   });
-  const isPreparing = staging.preparingIds.length > 0;
 
   return (
     <FormSheet
       title={t("add")}
       saveLabel={isPreparing ? t("form.preparing") : t("form.send")}
-      submission={{
-        ...submission,
-        isSubmitting: submission.isSubmitting || isPreparing,
-      }}
+      submission={submission}
       canSaveOffline
       onClose={onClose}
     >
@@ -89,6 +90,7 @@ export function AddFollowUpSheet({
       <StagedPhotosField
         staging={staging}
         remainingFileCount={remainingFileCount}
+        showsRemainingCount={isFileCountKnown}
       />
     </FormSheet>
   );

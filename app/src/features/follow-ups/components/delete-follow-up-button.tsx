@@ -13,7 +13,7 @@ interface DeleteFollowUpButtonProps {
   readonly onPress: () => void;
 }
 
-/** Disappears when the delete window closes on the device's clock. The server's clock has the last word. */
+/** Disappears when the delete window closes on the device's clock. The server's clock is authoritative. */
 export function DeleteFollowUpButton({
   createdAt,
   onPress,

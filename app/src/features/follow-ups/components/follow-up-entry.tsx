@@ -1,4 +1,4 @@
-import type { FollowUp } from "@solewright/domain";
+import type { FollowUp, PhotoSlot } from "@solewright/domain";
 import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +17,7 @@ import { radii, space } from "../../../theme/tokens";
 
 interface EntryPhoto {
   readonly id: string;
+  readonly replacesSlot?: PhotoSlot | null;
   readonly image: ImageReference;
 }
 
@@ -28,6 +29,36 @@ interface FollowUpEntryProps {
   readonly photos: readonly EntryPhoto[];
   readonly onOpenPhoto?: (photoId: string) => void;
   readonly children?: ReactNode;
+}
+
+interface SlotPillsProps {
+  readonly label: string;
+  readonly tone: "danger" | "success";
+  readonly slots: readonly PhotoSlot[];
+}
+
+function SlotPills({
+  label,
+  tone,
+  slots,
+}: SlotPillsProps): ReactElement | null {
+  const { t } = useTranslation("labels");
+  if (slots.length === 0) return null;
+  return (
+    <Row wraps gap="xs">
+      <AppText variant="label" color={tone}>
+        {label}
+      </AppText>
+      {slots.map((slot) => (
+        <Pill
+          key={slot}
+          tone={tone}
+          icon={Camera}
+          label={t(`mediaKind.${slot}`, slot)}
+        />
+      ))}
+    </Row>
+  );
 }
 
 function EntryPhotos({
@@ -77,21 +108,16 @@ export function FollowUpEntry({
           <AppText variant="bodyBold">{authorName}</AppText>
           {` · ${t(`labels:role.${authorRole}`, authorRole)} · ${formatDayAndTime(createdAt)}`}
         </AppText>
-        {retakeSlots.length > 0 && (
-          <Row wraps gap="xs">
-            <AppText variant="label" color="danger">
-              {t("retakeRequest")}
-            </AppText>
-            {retakeSlots.map((slot) => (
-              <Pill
-                key={slot}
-                tone="danger"
-                icon={Camera}
-                label={t(`labels:mediaKind.${slot}`, slot)}
-              />
-            ))}
-          </Row>
-        )}
+        <SlotPills
+          label={t("retakeRequest")}
+          tone="danger"
+          slots={retakeSlots}
+        />
+        <SlotPills
+          label={t("retakeAnswer")}
+          tone="success"
+          slots={photos.flatMap(({ replacesSlot }) => replacesSlot ?? [])}
+        />
         {note !== "" && <AppText selectable>{note}</AppText>}
         {photos.length > 0 && (
           <EntryPhotos photos={photos} onOpenPhoto={onOpenPhoto} />

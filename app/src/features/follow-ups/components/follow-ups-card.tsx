@@ -8,6 +8,7 @@ import { FollowUpEntry } from "./follow-up-entry";
 
 interface FollowUpsCardProps {
   readonly order: OrderDetail;
+  readonly isLoaded: boolean;
   readonly hasQueuedFollowUp: boolean;
   readonly onOpenPhoto: (mediaId: string) => void;
   readonly onDelete: (followUpId: string) => void;
@@ -19,6 +20,7 @@ interface FollowUpsCardProps {
 
 export function FollowUpsCard({
   order,
+  isLoaded,
   hasQueuedFollowUp,
   onOpenPhoto,
   onDelete,
@@ -30,10 +32,9 @@ export function FollowUpsCard({
 
   return (
     <Card title={t("title")} role="region" aria-label={t("title")}>
-      {order.followUps.length === 0 && !hasQueuedFollowUp && (
-        <AppText color="muted">
-          {user.role === "manufacturer" ? t("noneForLab") : t("none")}
-        </AppText>
+      {!isLoaded && <AppText color="muted">{t("notLoaded")}</AppText>}
+      {isLoaded && order.followUps.length === 0 && !hasQueuedFollowUp && (
+        <AppText color="muted">{t("none")}</AppText>
       )}
       {order.followUps.map((followUp) => (
         <FollowUpEntry
@@ -41,6 +42,7 @@ export function FollowUpsCard({
           followUp={followUp}
           photos={getFollowUpMedia(followUp, order.media).map((media) => ({
             id: media.id,
+            replacesSlot: media.replacesSlot,
             image: { media, size: "thumb" },
           }))}
           onOpenPhoto={onOpenPhoto}

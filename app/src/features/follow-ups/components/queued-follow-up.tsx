@@ -23,7 +23,11 @@ export function QueuedFollowUp({
         authorRole: role,
         createdAt,
       }}
-      photos={followUp.photos.map(({ id, path }) => ({ id, image: { path } }))}
+      photos={followUp.photos.map(({ id, replacesSlot, path }) => ({
+        id,
+        replacesSlot,
+        image: { path },
+      }))}
     />
   );
 }

@@ -18,8 +18,9 @@ import type { StagedPhotos } from "../hooks/use-staged-photos";
 
 interface StagedPhotosFieldProps {
   readonly staging: StagedPhotos;
-  /** The order's room for files, before the staged photos. */
+  /** The order's remaining file capacity, before the staged photos. */
   readonly remainingFileCount: number;
+  readonly showsRemainingCount: boolean;
 }
 
 function StagedPhotoTiles({
@@ -64,6 +65,7 @@ function StagedPhotoTiles({
 export function StagedPhotosField({
   staging,
   remainingFileCount,
+  showsRemainingCount,
 }: StagedPhotosFieldProps): ReactElement {
   const { t } = useTranslation("followUps");
   const photoCount = staging.photos.length;
@@ -101,11 +103,13 @@ export function StagedPhotosField({
           onPress={() => staging.addPhotos("gallery", addableCount)}
         />
       </Row>
-      <AppText variant="secondary" color="muted">
-        {remainingFileCount > photoCount
-          ? t("form.filesLeft", { count: remainingFileCount - photoCount })
-          : t("form.noFilesLeft", { limit: LIMITS.filesPerOrder })}
-      </AppText>
+      {showsRemainingCount && (
+        <AppText variant="secondary" color="muted">
+          {remainingFileCount > photoCount
+            ? t("form.filesLeft", { count: remainingFileCount - photoCount })
+            : t("form.noFilesLeft", { limit: LIMITS.filesPerOrder })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import { LIMITS, type OrderDetail } from "@solewright/domain";
 import { useOutboxItems } from "../../../core/outbox";
+import { listPhotos } from "../../../core/outbox/outbox-item";
 
 /** How many more files `order` takes once this device's queued photos have arrived. */
 export function useRemainingFileCount(order: OrderDetail): number {
-  const queuedPhotos = useOutboxItems(order).flatMap((item) =>
-    item.type === "follow_up" ? item.followUp.photos : [],
-  );
+  const queuedPhotos = useOutboxItems(order).flatMap(listPhotos);
   const fileIds = new Set(
     [...order.media, ...queuedPhotos].map(({ id }) => id),
   );

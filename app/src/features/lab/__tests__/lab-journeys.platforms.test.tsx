@@ -1,29 +1,22 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { signUpLabMember } from "../../../../../dev/backends/accounts";
 import { placeOrder } from "../../../../../e2e/support/orders";
 import {
   createClinician,
   pressControl,
   renderApp,
 } from "../../../__tests__/support/render-app";
+import {
+  createLabMember,
+  openOrder,
+} from "../../orders/__tests__/order-test-steps";
 
 let clinician;
 let labMember;
 
 beforeEach(async () => {
   clinician = await createClinician();
-  labMember = await signUpLabMember(clinician.driver, {
-    email: "marta@example.com",
-    displayName: "Marta Keller",
-  });
+  labMember = await createLabMember(clinician);
 });
-
-async function openOrder() {
-  await placeOrder(clinician);
-  const device = renderApp(labMember);
-  await pressControl(/Maya Okafor/);
-  return device;
-}
 
 it("shows a new order in the open queue", async () => {
   renderApp(labMember);
@@ -36,19 +29,27 @@ it("shows a new order in the open queue", async () => {
   ).toBeOnTheScreen();
 });
 
-it("starts production after a confirmation", async () => {
-  await openOrder();
+it("confirms each transition and offers none after delivery", async () => {
+  await placeOrder(clinician);
+  await openOrder(labMember);
 
-  await pressControl("Start production");
-  await screen.findByText("Start production?");
-  const confirmButton = screen
-    .getAllByRole("button", { name: "Start production" })
-    .at(-1);
-  await fireEventAsync.press(confirmButton);
+  for (const [label, event] of [
+    ["Start production", "In production by Marta Keller"],
+    ["Mark as shipped", "Shipped by Marta Keller"],
+    ["Mark as delivered", "Delivered by Marta Keller"],
+  ]) {
+    await fireEventAsync.press(
+      await screen.findByRole("button", { name: label, busy: false }),
+    );
+    await screen.findByText(/A status can't be moved back/);
+    await fireEventAsync.press(
+      screen.getAllByRole("button", { name: label }).at(-1),
+    );
+    await screen.findByText(event);
+  }
 
-  expect(
-    await screen.findByText("In production by Marta Keller"),
-  ).toBeOnTheScreen();
+  await pressControl("More actions");
+  expect(screen.queryByText(/^(Start|Mark as|Cancel order)/)).toBeNull();
 });
 
 it.each([
@@ -57,7 +58,8 @@ it.each([
 ])(
   'hands the file of "%s" to the system',
   async (label, exporterMethod, fileName) => {
-    const { exporter, files } = await openOrder();
+    await placeOrder(clinician);
+    const { exporter, files } = await openOrder(labMember);
 
     await pressControl("More actions");
     await pressControl(label);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import {
   OrderView,
   useCancelAction,
-  useOrderDetail,
+  useKnownOrder,
   useOrderOverlay,
   type OrderViewProps,
 } from "../../orders";
@@ -16,7 +16,7 @@ import { RetakeRequestSheet } from "./retake-request-sheet";
 export function LabOrderView(props: OrderViewProps): ReactElement {
   const { orderId } = props;
   const { t } = useTranslation("lab");
-  const isCancelled = useOrderDetail(orderId).data?.status === "cancelled";
+  const isCancelled = useKnownOrder(orderId).data?.status === "cancelled";
   const openOverlay = useOrderOverlay(orderId);
   const advance = useAdvanceAction(orderId);
   const cancellation = useCancelAction(orderId);

@@ -57,12 +57,13 @@ export function RetakeRequestSheet({
       </AppText>
       <SlotPicker
         order={order}
-        label={t("retake.slots")}
+        label={t("retake.slots", { limit: LIMITS.photosPerFollowUp })}
         hint={
           remainingFileCount < LIMITS.photosPerFollowUp
             ? t("followUps:form.filesLeft", { count: remainingFileCount })
             : undefined
         }
+        maxCount={Math.min(LIMITS.photosPerFollowUp, remainingFileCount)}
         value={field.value ?? []}
         error={describeValidationError(fieldState.error?.message)}
         onChange={field.onChange}

@@ -39,13 +39,13 @@ export function ShipmentSheet({
 
   return (
     <FormSheet
-      title={t("move.shipped")}
-      saveLabel={t("move.shipped")}
+      title={t("transition.shipped")}
+      saveLabel={t("transition.shipped")}
       submission={submission}
       onClose={onClose}
     >
       <AppText color="muted">
-        {t("move.confirmMessage", {
+        {t("transition.confirmMessage", {
           number: order.number,
           name: order.patientName,
         })}
@@ -53,7 +53,7 @@ export function ShipmentSheet({
       <FormTextField
         control={form.control}
         name="carrier"
-        label={t("move.carrier")}
+        label={t("transition.carrier")}
         autoCorrect={false}
         autoFocus
         {...bindEnterKey("next", () => form.setFocus("trackingNumber"))}
@@ -61,7 +61,7 @@ export function ShipmentSheet({
       <FormTextField
         control={form.control}
         name="trackingNumber"
-        label={t("move.trackingNumber")}
+        label={t("transition.trackingNumber")}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

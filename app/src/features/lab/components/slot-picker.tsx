@@ -23,6 +23,7 @@ import { formatMediaKind } from "../../orders";
 interface SlotPickerProps extends FieldTexts {
   readonly order: OrderDetail;
   readonly value: readonly PhotoSlot[];
+  readonly maxCount: number;
   readonly onChange: (slots: PhotoSlot[]) => void;
 }
 
@@ -30,6 +31,7 @@ interface SlotPickerProps extends FieldTexts {
 export function SlotPicker({
   order,
   value,
+  maxCount,
   onChange,
   ...texts
 }: SlotPickerProps): ReactElement {
@@ -52,16 +54,17 @@ export function SlotPicker({
               key={slot}
               role="checkbox"
               aria-checked={isSelected}
+              disabled={!isSelected && value.length >= maxCount}
               onPress={() => toggleSlot(slot)}
               style={[styles.option, isSelected && cardStyles.selected]}
             >
               {media ? (
                 <StoredImage
                   image={{ media, size: "thumb" }}
-                  style={styles.picture}
+                  style={styles.thumbnail}
                 />
               ) : (
-                <View style={styles.picture}>
+                <View style={styles.thumbnail}>
                   <SlotDrawing slot={slot} />
                 </View>
               )}
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     paddingRight: space.sm,
   },
-  picture: {
+  thumbnail: {
     backgroundColor: colors.actionTint,
     borderRadius: radii.small,
     height: 52,

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useServerAction } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
 import { useDevice } from "../../../core/device";
-import { useOrderDetail, type OrderAction } from "../../orders";
+import { useKnownOrder, type OrderAction } from "../../orders";
 
 const EXPORTS = {
   workTicket: {
@@ -31,7 +31,7 @@ export function useExportAction(
   const { t } = useTranslation("lab");
   const { api, mediaCache } = useSession();
   const { exporter } = useDevice();
-  const { data: order } = useOrderDetail(orderId);
+  const { data: order } = useKnownOrder(orderId);
   const { isBusy, runTask } = useServerAction();
   const { icon, suffix, mime, apiMethod, exporterMethod } = EXPORTS[exportName];
 

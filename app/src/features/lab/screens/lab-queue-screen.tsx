@@ -14,7 +14,11 @@ import { LabOrderView } from "../components/lab-order-view";
 import { QueueControls } from "../components/queue-controls";
 import { QueueRow } from "../components/queue-row";
 
-function LabDesk({ onBack }: { readonly onBack?: () => void }): ReactElement {
+function LabOrderBrowser({
+  onBack,
+}: {
+  readonly onBack?: () => void;
+}): ReactElement {
   const { t } = useTranslation("lab");
   const search = useOrderSearch("open");
 
@@ -46,12 +50,12 @@ function LabDesk({ onBack }: { readonly onBack?: () => void }): ReactElement {
 }
 
 export function LabQueueScreen(): ReactElement {
-  return <LabDesk />;
+  return <LabOrderBrowser />;
 }
 
 /** An order opened by a link, or from a phone's queue. A wide screen shows the queue beside it. */
 export function LabOrderScreen({
   navigation,
 }: RootScreenProps<"OrderDetail">): ReactElement {
-  return <LabDesk onBack={() => navigation.goBack()} />;
+  return <LabOrderBrowser onBack={() => navigation.goBack()} />;
 }

@@ -1,13 +1,17 @@
-import { screen, waitFor } from "@testing-library/react-native";
-import { v4 as createUuid } from "uuid";
-import { signUpLabMember } from "../../../../../dev/backends/accounts";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
+import { addFollowUpByApi } from "../../../../../e2e/orders/order-activity";
 import { placeOrder } from "../../../../../e2e/support/orders";
 import {
   createClinician,
   pressControl,
-  renderApp,
-  typeText,
 } from "../../../__tests__/support/render-app";
+import {
+  createLabMember,
+  openOrder,
+  recordPayment,
+  writeFollowUp,
+} from "./order-test-steps";
 
 let clinician;
 let order;
@@ -19,21 +23,18 @@ beforeEach(async () => {
   });
 });
 
-async function openOrder() {
-  const device = renderApp(clinician);
-  await pressControl(/Maya Okafor/);
-  await screen.findByText(order.prescription);
-  return device;
+async function requestRetake(retakeSlots) {
+  const labMember = await createLabMember(clinician);
+  await addFollowUpByApi(labMember, order, { note: "Too dark.", retakeSlots });
 }
 
-async function writeFollowUp(note) {
-  await pressControl("Add follow-up");
-  await typeText("Note", note);
-  await pressControl("Send follow-up");
-}
+const closeCamera = Platform.select({
+  android: () => act(() => DeviceEventEmitter.emit("hardwareBackPress")),
+  ios: () => pressControl("Close camera"),
+});
 
 it("opens a PDF scan in the system's viewer", async () => {
-  const { exporter } = await openOrder();
+  const { exporter } = await openOrder(clinician);
 
   await pressControl(/^PDF/);
 
@@ -48,14 +49,9 @@ it("opens a PDF scan in the system's viewer", async () => {
 });
 
 it("records a payment and shows the total", async () => {
-  await openOrder();
+  await openOrder(clinician);
 
-  await pressControl("Record payment");
-  await typeText("Amount", "120,50");
-  await pressControl("Currency: Choose");
-  await pressControl("EUR · Euro");
-  await pressControl("Cash", "radio");
-  await pressControl("Save payment");
+  await recordPayment("120,50");
 
   expect(await screen.findByLabelText("Paid total")).toHaveTextContent(
     "120.50 EUR",
@@ -63,7 +59,7 @@ it("records a payment and shows the total", async () => {
 });
 
 it("sends a follow-up", async () => {
-  await openOrder();
+  await openOrder(clinician);
 
   await writeFollowUp("Black top cover");
 
@@ -74,7 +70,7 @@ it("sends a follow-up", async () => {
 });
 
 it("keeps a follow-up's sheet open when the disk is full", async () => {
-  const { files } = await openOrder();
+  const { files } = await openOrder(clinician);
   jest.spyOn(console, "warn").mockImplementation(() => {});
   jest.spyOn(files, "writeText").mockRejectedValue(new Error("ENOSPC"));
 
@@ -85,21 +81,28 @@ it("keeps a follow-up's sheet open when the disk is full", async () => {
 });
 
 it("answers a retake request through the guided camera", async () => {
-  const labMember = await signUpLabMember(clinician.driver, {
-    email: "marta@example.com",
-    displayName: "Marta Keller",
-  });
-  await labMember.api.addFollowUp(order.id, {
-    id: createUuid(),
-    note: "Too dark.",
-    retakeSlots: ["foot_top_r"],
-  });
-  await openOrder();
+  await requestRetake(["foot_top_r"]);
+  await openOrder(clinician);
 
   await pressControl("Retake 1 photo");
   await pressControl("Take photo");
   await pressControl("Send to the lab");
 
   await screen.findByRole("button", { name: "Right, top (retake)" });
-  expect((await labMember.api.getOrder(order.id)).retakeSlots).toEqual([]);
+  expect(screen.getByLabelText("Follow-ups")).toHaveTextContent(
+    /RetakenRight, top/,
+  );
+  expect((await clinician.api.getOrder(order.id)).retakeSlots).toEqual([]);
+});
+
+it("returns from the retake camera to the unsent photos", async () => {
+  await requestRetake(["foot_top_r"]);
+  await openOrder(clinician);
+  await pressControl("Retake 1 photo");
+  await pressControl("Take photo");
+  await pressControl("Take again: Right, top");
+
+  await closeCamera();
+
+  expect(await screen.findByText("Send to the lab")).toBeOnTheScreen();
 });

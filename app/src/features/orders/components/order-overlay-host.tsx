@@ -1,10 +1,9 @@
-import type { OrderDetail } from "@solewright/domain";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { createRequiredContext } from "../../../core/required-context";
-import { useOrderDetail } from "../hooks/order-queries";
+import { useKnownOrder, type KnownOrder } from "../hooks/use-known-order";
 
 export interface OrderOverlayProps {
-  readonly order: OrderDetail;
+  readonly order: KnownOrder;
   readonly onClose: () => void;
 }
 
@@ -23,7 +22,7 @@ function OpenOverlay({
   render,
   onClose,
 }: OverlayRequest & Pick<OrderOverlayProps, "onClose">): ReactNode {
-  const { data: order } = useOrderDetail(orderId);
+  const { data: order } = useKnownOrder(orderId);
   return order && render({ order, onClose });
 }
 

@@ -21,7 +21,13 @@ export function useActivityActions(
     addFollowUp: {
       label: t("followUps:add"),
       icon: MessageSquarePlus,
-      onPress: () => openOverlay((props) => <AddFollowUpSheet {...props} />),
+      onPress: () =>
+        openOverlay((props) => (
+          <AddFollowUpSheet
+            {...props}
+            isFileCountKnown={!props.order.isPartial}
+          />
+        )),
     },
   };
 }

@@ -9,7 +9,7 @@ import {
 } from "../../../components";
 import { useCurrentUser, useSession } from "../../../core/auth/use-session";
 import type { OrderAction } from "../domain/order-action";
-import { useOrderDetail } from "./order-queries";
+import { useKnownOrder } from "./use-known-order";
 
 /** A patient cannot cancel, so this action asks the lab in a follow-up. */
 export function useCancelRequestAction(
@@ -18,7 +18,7 @@ export function useCancelRequestAction(
   const { t } = useTranslation("orders");
   const { outbox } = useSession();
   const { role } = useCurrentUser();
-  const { data: order } = useOrderDetail(orderId);
+  const { data: order } = useKnownOrder(orderId);
   if (role !== "patient" || !order || !isOpenStatus(order.status))
     return undefined;
 

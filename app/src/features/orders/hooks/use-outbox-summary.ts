@@ -1,8 +1,6 @@
 import type { Order, PhotoSlot } from "@solewright/domain";
-import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
-import { useSession } from "../../../core/auth/use-session";
-import { useDamagedOutboxKeys, type OutboxItem } from "../../../core/outbox";
+import { useDamagedOutboxKeys, useOutboxItems } from "../../../core/outbox";
+import { listPhotos } from "../../../core/outbox/outbox-item";
 
 interface OutboxSummary {
   readonly hasRefusedItem: boolean;
@@ -11,28 +9,14 @@ interface OutboxSummary {
   readonly unansweredSlots: readonly PhotoSlot[];
 }
 
-const QUEUED_STATUSES: readonly OutboxItem["status"][] = [
-  "waiting",
-  "parked",
-  "sent",
-];
-
 export function useOutboxSummary({
   id,
   retakeSlots,
 }: Pick<Order, "id" | "retakeSlots">): OutboxSummary {
   const damagedKeys = useDamagedOutboxKeys(id);
-  const items = useStore(
-    useSession().outbox.store,
-    useShallow(({ records }) =>
-      Object.values(records).filter(
-        ({ orderId, status }) =>
-          orderId === id && QUEUED_STATUSES.includes(status),
-      ),
-    ),
-  );
+  const items = useOutboxItems({ id, payments: [], followUps: [] });
   const answeredSlots = items
-    .flatMap((item) => (item.type === "follow_up" ? item.followUp.photos : []))
+    .flatMap(listPhotos)
     .map(({ replacesSlot }) => replacesSlot);
 
   return {

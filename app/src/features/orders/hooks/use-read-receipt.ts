@@ -7,6 +7,7 @@ import { useSession } from "../../../core/auth/use-session";
 import type { UserSession } from "../../../core/auth/user-session";
 import { refreshOrder } from "../../../core/query/query-client";
 import { getOrderQueryOptions } from "./order-queries";
+import type { KnownOrder } from "./use-known-order";
 
 export interface ReadReceipt {
   readonly wasUnreadWhenOpened: boolean;
@@ -34,7 +35,7 @@ function subscribeToAppFocus(listener: () => void): () => void {
  * Marks the order's follow-ups as read when it is opened. One that arrives later
  * stays unread, because nobody may be at the screen.
  */
-export function useReadReceipt(order: OrderDetail): ReadReceipt {
+export function useReadReceipt(order: KnownOrder): ReadReceipt {
   const session = useSession();
   const { runTask } = useServerAction();
   const isAppActive = useSyncExternalStore(subscribeToAppFocus, () =>
@@ -59,7 +60,9 @@ export function useReadReceipt(order: OrderDetail): ReadReceipt {
       .catch((error) =>
         console.warn("Could not mark follow-ups as read", error),
       )
-      .then(() => setWasOpened(isCurrent));
+      .then(() => {
+        if (isCurrent) setWasOpened(true);
+      });
     return () => {
       isCurrent = false;
     };
@@ -68,6 +71,7 @@ export function useReadReceipt(order: OrderDetail): ReadReceipt {
   const markRead = (): void => runTask(() => markFollowUpsRead(session, order));
   return {
     wasUnreadWhenOpened,
-    markRead: wasOpened && hasUnreadFollowUp ? markRead : undefined,
+    markRead:
+      wasOpened && hasUnreadFollowUp && !order.isPartial ? markRead : undefined,
   };
 }

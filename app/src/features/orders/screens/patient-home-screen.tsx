@@ -49,11 +49,12 @@ export function PatientHomeScreen(): ReactElement {
   );
   const listHeader = (
     <>
-      {orders.map((order) => (
-        <RetakeRequestCard key={order.id} order={order} />
-      ))}
+      {orders
+        .filter(({ retakeSlots }) => retakeSlots.length > 0)
+        .map((order) => (
+          <RetakeRequestCard key={order.id} order={order} />
+        ))}
       <DraftCards drafts={drafts} damagedIds={damagedIds} />
-
       {orders.length > 0 && (
         <AppText variant="heading" headingLevel={2} style={styles.section}>
           {t("home.orders")}

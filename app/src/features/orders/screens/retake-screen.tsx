@@ -5,18 +5,19 @@ import type { RootScreenProps } from "../../../core/routes";
 import { RetakeFlow } from "../components/retake/retake-flow";
 import { UnloadedState } from "../components/unloaded-state";
 import { useOrderDetail } from "../hooks/order-queries";
+import { useKnownOrder } from "../hooks/use-known-order";
 
 export function RetakeScreen({
   navigation,
   route,
 }: RootScreenProps<"Retake">): ReactElement {
   const { t } = useTranslation("orders");
-  const query = useOrderDetail(route.params.orderId);
-  // A cached order can predate the request that the list already shows.
+  const { orderId } = route.params;
+  const query = useKnownOrder(orderId);
+  const { isFetching, isFetchedAfterMount } = useOrderDetail(orderId);
+  // A cached order can predate the request that an e-mail links to.
   const isAwaitingRequest =
-    query.isFetching &&
-    !query.isFetchedAfterMount &&
-    query.data?.retakeSlots.length === 0;
+    isFetching && !isFetchedAfterMount && query.data?.retakeSlots.length === 0;
   const order = isAwaitingRequest ? undefined : query.data;
 
   function closeScreen(): void {

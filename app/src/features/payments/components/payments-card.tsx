@@ -13,6 +13,7 @@ import { PaymentRow } from "./payment-row";
 
 interface PaymentsCardProps {
   readonly order: Pick<OrderDetail, "payments" | "paidTotals">;
+  readonly isLoaded: boolean;
   readonly onVoid: (payment: Payment) => void;
   /** Follows the recorded payments. */
   readonly children: ReactNode;
@@ -20,6 +21,7 @@ interface PaymentsCardProps {
 
 export function PaymentsCard({
   order: { payments, paidTotals },
+  isLoaded,
   onVoid,
   children,
 }: PaymentsCardProps): ReactElement {
@@ -38,7 +40,7 @@ export function PaymentsCard({
             {t("paid")}
           </AppText>
           <AppText variant="secondary" color="muted">
-            {count > 0 ? t("count", { count }) : t("none")}
+            {isLoaded ? t("count", { count }) : t("notLoaded")}
           </AppText>
         </View>
         {paidTotals.length > 0 && (

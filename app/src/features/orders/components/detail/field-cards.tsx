@@ -17,26 +17,26 @@ import {
 } from "../../domain/order-formats";
 import { getCellWidth } from "./scaled-width-view";
 
-const MIN_FACT_WIDTH = 140;
+const MIN_FIELD_WIDTH = 140;
 
 interface FieldCardProps {
   readonly order: OrderDetail;
 }
 
-interface FactsCardProps extends FieldCardProps {
+interface DetailsCardProps extends FieldCardProps {
   readonly title?: string;
   readonly scaledWidth: number;
 }
 
-export function FactsCard({
+export function DetailsCard({
   order,
   title,
   scaledWidth,
-}: FactsCardProps): ReactElement {
+}: DetailsCardProps): ReactElement {
   const { t } = useTranslation("orders");
   const { weightKg, neededBy, patientDateOfBirth } = order;
-  const columnCount = Math.max(1, Math.floor(scaledWidth / MIN_FACT_WIDTH));
-  const facts = [
+  const columnCount = Math.max(1, Math.floor(scaledWidth / MIN_FIELD_WIDTH));
+  const fields = [
     { label: t("detail.products"), value: formatProducts(order.products) },
     { label: t("detail.shoe"), value: formatShoe(order) },
     { label: t("detail.concerns"), value: formatConcerns(order.concerns) },
@@ -62,14 +62,14 @@ export function FactsCard({
 
   return (
     <Card role="region" aria-label={t("detail.details")} title={title}>
-      <View style={styles.facts}>
-        {facts.map(({ label, value }) =>
+      <View style={styles.fields}>
+        {fields.map(({ label, value }) =>
           value ? (
             <LabeledValue
               key={label}
               label={label}
               value={value}
-              style={[styles.fact, { minWidth: getCellWidth(columnCount) }]}
+              style={[styles.field, { minWidth: getCellWidth(columnCount) }]}
             />
           ) : null,
         )}
@@ -119,12 +119,12 @@ export function ShippingCard({ order }: FieldCardProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  fields: {
     flexDirection: "row",
     flexWrap: "wrap",
     marginRight: -space.lg,
     rowGap: space.md,
   },
-  fact: { maxWidth: "100%", paddingRight: space.lg },
+  field: { maxWidth: "100%", paddingRight: space.lg },
   textCard: { gap: space.xs },
 });

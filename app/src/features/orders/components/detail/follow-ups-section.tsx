@@ -1,16 +1,16 @@
-import type { OrderDetail } from "@solewright/domain";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerAction } from "../../../../components";
 import { useSession } from "../../../../core/auth/use-session";
 import { useOutboxItems } from "../../../../core/outbox";
 import { FollowUpsCard, QueuedFollowUp } from "../../../follow-ups";
+import type { KnownOrder } from "../../hooks/use-known-order";
 import { useOrderWrite } from "../../hooks/use-order-write";
 import { usePhotoViewer } from "./order-photo-viewer";
 import { OutboxStatus } from "./outbox-status";
 
 interface FollowUpsSectionProps {
-  readonly order: OrderDetail;
+  readonly order: KnownOrder;
   readonly onMarkRead?: () => void;
   readonly children?: ReactNode;
 }
@@ -41,6 +41,7 @@ export function FollowUpsSection({
   return (
     <FollowUpsCard
       order={order}
+      isLoaded={!order.isPartial}
       hasQueuedFollowUp={queuedFollowUps.length > 0}
       onOpenPhoto={openPhoto}
       onDelete={deleteFollowUp}

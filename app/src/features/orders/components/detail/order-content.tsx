@@ -1,8 +1,8 @@
-import type { OrderDetail } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { Button, useIsWide } from "../../../../components";
 import { useCurrentUser } from "../../../../core/auth/use-session";
 import type { OrderActions } from "../../domain/order-action";
+import type { KnownOrder } from "../../hooks/use-known-order";
 import { ActionToolbar } from "./action-buttons";
 import { OrderHeading } from "./order-heading";
 import { LabSections, OrdererSections } from "./order-sections";
@@ -10,7 +10,7 @@ import { OutboxAlerts } from "./outbox-alerts";
 import { ScaledWidthView } from "./scaled-width-view";
 
 interface OrderContentProps {
-  readonly order: OrderDetail;
+  readonly order: KnownOrder;
   readonly actions: OrderActions;
   readonly hasTopBar: boolean;
   readonly hasMenu: boolean;

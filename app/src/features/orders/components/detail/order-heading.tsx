@@ -16,7 +16,6 @@ interface OrderHeadingProps {
   readonly order: OrderDetail;
   /** False where a top bar already shows it. */
   readonly showsNumber: boolean;
-
   readonly toolbar?: ReactElement;
 }
 
@@ -36,7 +35,7 @@ export function OrderHeading({
   ]);
 
   return (
-    <Row wraps isSpread>
+    <Row wraps isSpread gap="md">
       <View style={styles.titles}>
         <AppText variant="title" headingLevel={2} selectable>
           {order.patientName}

@@ -1,13 +1,13 @@
-import type { OrderDetail } from "@solewright/domain";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, layoutStyles } from "../../../../components";
 import { space } from "../../../../theme/tokens";
 import { useActivityActions } from "../../hooks/use-activity-actions";
+import type { KnownOrder } from "../../hooks/use-known-order";
 import { useReadReceipt } from "../../hooks/use-read-receipt";
 import { LabProfileCard } from "../lab-profile-card";
-import { FactsCard, PrescriptionCard, ShippingCard } from "./field-cards";
+import { DetailsCard, PrescriptionCard, ShippingCard } from "./field-cards";
 import { FollowUpsSection } from "./follow-ups-section";
 import { PaymentsSection } from "./payments-section";
 import { PhotosCard } from "./photos-card";
@@ -18,9 +18,9 @@ import { TimelineCard } from "./timeline-card";
 const MIN_WIDTH_FOR_TWO_COLUMNS = 700;
 
 interface SectionsProps {
-  readonly order: OrderDetail;
+  readonly order: KnownOrder;
   readonly scaledWidth: number;
-  /** Closes the last column. */
+  /** Rendered at the end of the last column. */
   readonly children: ReactNode;
 }
 
@@ -41,7 +41,7 @@ function Columns({ scaledWidth, first, second }: ColumnsProps): ReactElement {
   );
 }
 
-/** For a clinician or patient: unread follow-ups first, then where the order stands. */
+/** For a clinician or patient: unread follow-ups first, then the status. */
 export function OrdererSections({
   order,
   scaledWidth,
@@ -70,7 +70,7 @@ export function OrdererSections({
           <>
             {!wasUnreadWhenOpened && followUps}
             <PrescriptionCard order={order} />
-            <FactsCard
+            <DetailsCard
               order={order}
               title={t("detail.details")}
               scaledWidth={columnWidth}
@@ -101,7 +101,7 @@ export function LabSections({
   return (
     <>
       {wasUnreadWhenOpened && followUps}
-      <FactsCard order={order} scaledWidth={scaledWidth} />
+      <DetailsCard order={order} scaledWidth={scaledWidth} />
       <PhotosCard order={order} scaledWidth={scaledWidth} />
       <Columns
         scaledWidth={scaledWidth}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import {
   IconButton,
+  Notice,
   PageLayout,
   QueryContent,
   RefetchFailureNotice,
@@ -14,7 +15,7 @@ import {
 import { useCurrentUser } from "../../../../core/auth/use-session";
 import { colors } from "../../../../theme/tokens";
 import type { OrderActions } from "../../domain/order-action";
-import { useOrderDetail } from "../../hooks/order-queries";
+import { useKnownOrder } from "../../hooks/use-known-order";
 import { FooterButtons } from "./action-buttons";
 import { ActionMenu } from "./action-menu";
 import { OrderContent } from "./order-content";
@@ -32,7 +33,7 @@ export function OrderView({
   actions,
 }: OrderViewProps & { readonly actions: OrderActions }): ReactElement {
   const { t } = useTranslation(["orders", "common"]);
-  const query = useOrderDetail(orderId);
+  const query = useKnownOrder(orderId);
   const { role } = useCurrentUser();
   const hasPinnedActions = !useIsWide() && query.data !== undefined;
   // Patients see every action as a button, with no menu to discover.
@@ -43,6 +44,9 @@ export function OrderView({
   const body = (
     <ScrollBody isFullWidth contentContainerStyle={styles.content}>
       <RefetchFailureNotice query={query} />
+      {query.isPaused && query.data?.isPartial && (
+        <Notice tone="neutral" message={t("detail.partial")} />
+      )}
       <QueryContent query={query}>
         {(order) => (
           <OrderContent

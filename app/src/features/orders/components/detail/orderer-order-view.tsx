@@ -2,7 +2,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useRootNavigation } from "../../../../core/routes";
-import { useOrderDetail } from "../../hooks/order-queries";
+import { useKnownOrder } from "../../hooks/use-known-order";
 import { useActivityActions } from "../../hooks/use-activity-actions";
 import { useCancelAction } from "../../hooks/use-cancel-action";
 import { useCancelRequestAction } from "../../hooks/use-cancel-request-action";
@@ -13,7 +13,7 @@ export function OrdererOrderView(props: OrderViewProps): ReactElement {
   const { orderId } = props;
   const { t } = useTranslation("orders");
   const navigation = useRootNavigation();
-  const isDraft = useOrderDetail(orderId).data?.status === "draft";
+  const isDraft = useKnownOrder(orderId).data?.status === "draft";
   const { recordPayment, addFollowUp } = useActivityActions(orderId);
   const cancel = useCancelAction(orderId);
   const requestCancellation = useCancelRequestAction(orderId);

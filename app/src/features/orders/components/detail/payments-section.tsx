@@ -1,14 +1,14 @@
-import type { OrderDetail } from "@solewright/domain";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { Divider } from "../../../../components";
 import { useOutboxItems } from "../../../../core/outbox";
 import { PaymentsCard, PaymentSummary } from "../../../payments";
+import type { KnownOrder } from "../../hooks/use-known-order";
 import { useOrderOverlay } from "../order-overlay-host";
 import { VoidPaymentSheet } from "../sheets/void-payment-sheet";
 import { OutboxStatus } from "./outbox-status";
 
 interface PaymentsSectionProps {
-  readonly order: OrderDetail;
+  readonly order: KnownOrder;
   readonly children?: ReactNode;
 }
 
@@ -22,6 +22,7 @@ export function PaymentsSection({
   return (
     <PaymentsCard
       order={order}
+      isLoaded={!order.isPartial}
       onVoid={(payment) =>
         openOverlay((props) => (
           <VoidPaymentSheet {...props} payment={payment} />

@@ -1,4 +1,4 @@
-import type { Media } from "@solewright/domain";
+import type { Media, PhotoSlot } from "@solewright/domain";
 import Download from "lucide-react-native/icons/download";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,8 +11,8 @@ import {
   StoredImage,
   Touchable,
 } from "../../../../components";
-import { colors, radii, space } from "../../../../theme/tokens";
-import { formatMediaLabel } from "../../domain/order-formats";
+import { colors, metrics, radii, space } from "../../../../theme/tokens";
+import { formatMediaKind, formatMediaLabel } from "../../domain/order-formats";
 import type { PhotoState } from "../../domain/order-photos";
 
 interface OrderPhotoTileProps {
@@ -72,10 +72,34 @@ export function OrderPhotoTile({
   );
 }
 
+interface UnloadedPhotoTileProps {
+  readonly slot: PhotoSlot;
+  readonly reservesDownloadRow: boolean;
+}
+
+/** The size of an `OrderPhotoTile`, so that the layout stays still when the photos load. */
+export function UnloadedPhotoTile({
+  slot,
+  reservesDownloadRow,
+}: UnloadedPhotoTileProps): ReactElement {
+  return (
+    <View style={styles.tile}>
+      <View style={[styles.frame, styles.image, styles.unloaded]} />
+      <Row style={reservesDownloadRow && styles.downloadRow}>
+        <AppText variant="pill" color="muted" style={layoutStyles.fill}>
+          {formatMediaKind(slot)}
+        </AppText>
+      </Row>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { gap: 2 },
   frame: { borderRadius: radii.field },
   image: { aspectRatio: 3 / 4 },
+  unloaded: { backgroundColor: colors.quietFill },
+  downloadRow: { minHeight: metrics.touchTarget },
   replaced: { opacity: 0.5 },
   retakeAsked: { borderColor: colors.danger, borderWidth: 2 },
   // Aligns the icon, not its touch target, with the photo's edge.

@@ -1,4 +1,4 @@
-import type { OrderDetail } from "@solewright/domain";
+import { GUIDED_SLOTS } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,18 +6,19 @@ import { Card } from "../../../../components";
 import { useCurrentUser } from "../../../../core/auth/use-session";
 import { space } from "../../../../theme/tokens";
 import { getPhotoState, listSlotPhotos } from "../../domain/order-photos";
+import type { KnownOrder } from "../../hooks/use-known-order";
 import { useMediaExport } from "../../hooks/use-media-export";
 import { usePhotoViewer } from "./order-photo-viewer";
-import { OrderPhotoTile } from "./photo-tile";
+import { OrderPhotoTile, UnloadedPhotoTile } from "./photo-tile";
 import { getCellWidth } from "./scaled-width-view";
 
 /** Even counts keep the left and right photo of each view side by side. */
 const COLUMN_COUNTS = [6, 4];
 const MIN_COLUMN_COUNT = 2;
-const MIN_CELL_WIDTHS = { plain: 80, withDownload: 125 };
+const MIN_CELL_WIDTHS = { plain: 72, withDownload: 125 };
 
 interface PhotosCardProps {
-  readonly order: OrderDetail;
+  readonly order: KnownOrder;
   readonly scaledWidth: number;
 }
 
@@ -35,6 +36,7 @@ export function PhotosCard({
   const columnCount =
     COLUMN_COUNTS.find((count) => count * minCellWidth <= scaledWidth) ??
     MIN_COLUMN_COUNT;
+  const cellStyle = [styles.cell, { width: getCellWidth(columnCount) }];
 
   return (
     <Card
@@ -44,11 +46,14 @@ export function PhotosCard({
       style={isLab && styles.labCard}
     >
       <View style={styles.grid}>
+        {order.isPartial &&
+          GUIDED_SLOTS.map((slot) => (
+            <View key={slot} style={cellStyle}>
+              <UnloadedPhotoTile slot={slot} reservesDownloadRow={isLab} />
+            </View>
+          ))}
         {listSlotPhotos(order).map((media) => (
-          <View
-            key={media.id}
-            style={[styles.cell, { width: getCellWidth(columnCount) }]}
-          >
+          <View key={media.id} style={cellStyle}>
             <OrderPhotoTile
               media={media}
               state={getPhotoState(order, media)}

@@ -32,17 +32,17 @@ export function PressureScanCard({
   if (!media) return null;
 
   const label = formatMediaLabel(media);
-  const isPicture = isImage(media);
+  const isImageScan = isImage(media);
   return (
     <Card>
       <Row>
         <Touchable
           onPress={() =>
-            isPicture ? openPhoto(media.id) : exportMedia(media, "openFile")
+            isImageScan ? openPhoto(media.id) : exportMedia(media, "openFile")
           }
           style={styles.file}
         >
-          {isPicture ? (
+          {isImageScan ? (
             <StoredImage
               image={{ media, size: "thumb" }}
               style={styles.thumbnail}
@@ -53,7 +53,7 @@ export function PressureScanCard({
           <View style={layoutStyles.fill}>
             <AppText variant="heading">{label}</AppText>
             <AppText variant="secondary" color="muted">
-              {t(isPicture ? "detail.scanImage" : "detail.scanPdf", {
+              {t(isImageScan ? "detail.scanImage" : "detail.scanPdf", {
                 size: formatByteCount(media.bytes),
               })}
             </AppText>

@@ -1,4 +1,4 @@
-import type { OrderDetail } from "@solewright/domain";
+import type { OrderDetail, OrderStatus } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../components";
@@ -14,6 +14,16 @@ const FORWARD_STATUSES = [
   "delivered",
 ] as const;
 
+function listTrackStatuses({
+  status,
+  statusEvents,
+}: OrderDetail): readonly OrderStatus[] {
+  if (status !== "cancelled") return FORWARD_STATUSES;
+  return statusEvents.some(({ to }) => to === "in_production")
+    ? ["submitted", "in_production", "cancelled"]
+    : ["submitted", "cancelled"];
+}
+
 interface StatusTrackProps {
   readonly order: OrderDetail;
   readonly showsLabels: boolean;
@@ -24,13 +34,13 @@ export function StatusTrack({
   order,
   showsLabels,
 }: StatusTrackProps): ReactElement {
-  const statuses =
-    order.status === "cancelled"
-      ? order.statusEvents.map(({ to }) => to)
-      : FORWARD_STATUSES;
+  const statuses = listTrackStatuses(order);
   const events = statuses.map((status) =>
     order.statusEvents.find(({ to }) => to === status),
   );
+  // The status can be known before its event has loaded.
+  const isReached = (index: number): boolean =>
+    events[index] !== undefined || index <= statuses.indexOf(order.status);
 
   function renderConnector(toIndex: number): ReactElement {
     const isInside = toIndex > 0 && toIndex < statuses.length;
@@ -38,7 +48,7 @@ export function StatusTrack({
       <View
         style={[
           styles.connector,
-          isInside && (events[toIndex] ? styles.reached : styles.ahead),
+          isInside && (isReached(toIndex) ? styles.reached : styles.unreached),
         ]}
       />
     );
@@ -56,11 +66,14 @@ export function StatusTrack({
               <View
                 style={[
                   styles.marker,
-                  event && styles.reached,
+                  isReached(index) && styles.reached,
                   status === "cancelled" && styles.cancelled,
                 ]}
               >
-                <Icon size={16} color={event ? colors.onDark : colors.muted} />
+                <Icon
+                  size={16}
+                  color={isReached(index) ? colors.onDark : colors.muted}
+                />
               </View>
               {renderConnector(index + 1)}
             </View>
@@ -91,7 +104,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     padding: 7,
   },
-  ahead: { backgroundColor: colors.cardOutline },
+  unreached: { backgroundColor: colors.cardOutline },
   reached: { backgroundColor: colors.action },
   cancelled: { backgroundColor: colors.danger },
 });

@@ -31,19 +31,26 @@ export function TimelineCard({
         order={order}
         showsLabels={scaledWidth >= MIN_WIDTH_FOR_LABELS}
       />
-      <Divider />
-      <View role="list" style={styles.events}>
-        {order.statusEvents.map(({ id, to, byName, at }) => (
-          <View key={id} accessible role="listitem" style={styles.event}>
-            <AppText variant="secondary" style={styles.eventText}>
-              {t("detail.event", { status: formatStatus(to), name: byName })}
-            </AppText>
-            <AppText variant="secondary" color="muted">
-              {formatDayAndTime(at)}
-            </AppText>
+      {order.statusEvents.length > 0 && (
+        <>
+          <Divider />
+          <View role="list" style={styles.events}>
+            {order.statusEvents.map(({ id, to, byName, at }) => (
+              <View key={id} accessible role="listitem" style={styles.event}>
+                <AppText variant="secondary" style={styles.eventText}>
+                  {t("detail.event", {
+                    status: formatStatus(to),
+                    name: byName,
+                  })}
+                </AppText>
+                <AppText variant="secondary" color="muted">
+                  {formatDayAndTime(at)}
+                </AppText>
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
+        </>
+      )}
       {OUTCOME_FIELDS.map((field) => {
         const value = order[field];
         return value ? (

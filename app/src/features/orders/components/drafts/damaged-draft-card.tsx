@@ -2,10 +2,9 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  AppText,
   Button,
   Card,
-  IconTile,
+  IconHeading,
   layoutStyles,
   Row,
   showFailure,
@@ -34,13 +33,12 @@ export function DamagedDraftCard({
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={TriangleAlert} tone="warning" />
-        <AppText variant="heading" headingLevel={2} style={layoutStyles.fill}>
-          {t("draft.damagedTitle")}
-        </AppText>
-      </Row>
-      <AppText color="muted">{t("draft.damagedMessage")}</AppText>
+      <IconHeading
+        icon={TriangleAlert}
+        tone="warning"
+        title={t("draft.damagedTitle")}
+        description={t("draft.damagedMessage")}
+      />
       <Row wraps>
         <Button
           variant="danger"

@@ -3,9 +3,14 @@ import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionCard } from "../../../../components";
+import { useRetakePhotos } from "../../../../core/outbox";
 import { useRootNavigation } from "../../../../core/routes";
+import { formatMediaKind, joinParts } from "../../domain/order-formats";
+import { listRetakeReasons } from "../../domain/order-photos";
+import { useOrderDetail } from "../../hooks/order-queries";
 import { useOutboxSummary } from "../../hooks/use-outbox-summary";
 
+/** Gives the lab's reason, because a press opens the camera without showing the order. */
 export function RetakeRequestCard({
   order,
 }: {
@@ -13,13 +18,23 @@ export function RetakeRequestCard({
 }): ReactElement | null {
   const { t } = useTranslation("orders");
   const navigation = useRootNavigation();
-  const count = useOutboxSummary(order).unansweredSlots.length;
-  if (count === 0) return null;
+  const { data: detail } = useOrderDetail(order.id);
+  const { unansweredSlots: slots } = useOutboxSummary(order);
+  const hasUnsentPhotos = useRetakePhotos(order.id).length > 0;
+  if (slots.length === 0) return null;
+
+  const reasons = detail ? listRetakeReasons(detail, slots) : [];
+  const texts = hasUnsentPhotos
+    ? { title: t("retake.unsentTitle"), description: t("retake.resume") }
+    : {
+        title: t("retake.title", { count: slots.length }),
+        description:
+          reasons.join("\n") || joinParts(slots.map(formatMediaKind)),
+      };
   return (
     <ActionCard
+      {...texts}
       icon={Camera}
-      title={t("retake.title", { count })}
-      description={t("retake.openCamera")}
       onPress={() => navigation.navigate("Retake", { orderId: order.id })}
     />
   );

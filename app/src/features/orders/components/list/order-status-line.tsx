@@ -10,7 +10,7 @@ interface OrderStatusLineProps {
   readonly order: Order;
   readonly text: string;
   readonly maxLineCount?: number;
-  /** Replaces `text` when marks need the room. */
+  /** Replaces `text` while any mark is shown. */
   readonly shortText?: string;
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   PHOTO_SLOTS,
   type OrderDetail,
@@ -14,6 +15,7 @@ import {
   showSuccess,
   StateMessage,
   TopBar,
+  useHardwareBack,
 } from "../../../../components";
 import { useCurrentUser, useSession } from "../../../../core/auth/use-session";
 import { useRetakePhotos } from "../../../../core/outbox";
@@ -76,6 +78,10 @@ export function RetakeFlow({ order, onClose }: RetakeFlowProps): ReactElement {
     name: stagedPhotos.length === 0 && fitsFileLimit ? "camera" : "review",
   });
   const showReview = (): void => setStage({ name: "review" });
+  const closeCamera = stagedPhotos.length > 0 ? showReview : onClose;
+  useHardwareBack(
+    useIsFocused() && stage.name === "camera" ? closeCamera : undefined,
+  );
 
   function reservePhoto(slot: PhotoSlot): PhotoReservation {
     const photo = outbox.reservePhoto();
@@ -104,7 +110,7 @@ export function RetakeFlow({ order, onClose }: RetakeFlowProps): ReactElement {
         subjectName={isOwnOrder ? undefined : order.patientName}
         initialPhotographer={isOwnOrder ? "self" : "helper"}
         reservePhoto={reservePhoto}
-        onClose={stagedPhotos.length > 0 ? showReview : onClose}
+        onClose={closeCamera}
         onFinish={showReview}
       />
     );

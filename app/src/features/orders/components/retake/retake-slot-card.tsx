@@ -40,9 +40,9 @@ function RetakeThumbnail({
       <Touchable
         aria-label={label}
         onPress={() => setIsViewerOpen(true)}
-        style={styles.picture}
+        style={styles.thumbnail}
       >
-        <StoredImage image={photo} style={styles.picture} />
+        <StoredImage image={photo} style={styles.thumbnail} />
       </Touchable>
       {isViewerOpen && (
         <PhotoViewer
@@ -82,7 +82,7 @@ export function RetakeSlotCard({
         {photo ? (
           <RetakeThumbnail photo={photo} label={label} />
         ) : (
-          <View style={[styles.picture, styles.drawing]}>
+          <View style={[styles.thumbnail, styles.drawing]}>
             <SlotDrawing slot={slot} />
           </View>
         )}
@@ -112,7 +112,7 @@ export function RetakeSlotCard({
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: radii.field, height: 148, width: 111 },
+  thumbnail: { borderRadius: radii.field, height: 148, width: 111 },
   drawing: { backgroundColor: colors.actionTint, padding: space.sm },
   details: { alignItems: "flex-start", flex: 1 },
   title: { alignSelf: "stretch", marginBottom: space.xs },

@@ -16,7 +16,7 @@ import type { OrderOverlayProps } from "../order-overlay-host";
 const cancellationSchema = statusChangeSchema.pick(["reason"]);
 
 interface CancelOrderSheetProps extends OrderOverlayProps {
-  /** The status that the user saw, so that the server refuses a cancellation decided on stale facts. */
+  /** The status that the user saw, so that the server refuses a cancellation decided on stale data. */
   readonly from: OrderStatus;
 }
 
