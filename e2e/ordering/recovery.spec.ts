@@ -134,7 +134,7 @@ test("a draft edited after an unconfirmed submit points to the placed order", as
   await clinician.api.changeStatus(getDraftId(page), { to: "submitted" });
 
   await expect(
-    getVisibleText(page, "The lab already has this order as ORD-000001"),
+    getVisibleText(page, "ORD-000001 is already with the lab"),
   ).toBeVisible();
   await auditScreen(page, "review-already-placed");
   await getButton(page, "Open order").click();

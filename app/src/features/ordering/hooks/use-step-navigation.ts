@@ -1,5 +1,6 @@
 import type { PhotoSlot } from "@solewright/domain";
 import { Keyboard } from "react-native";
+import { useSession } from "../../../core/auth/use-session";
 import type { DraftStep } from "../../../core/drafts";
 import { useWizardNavigation } from "../../../core/wizard-routes";
 import { getAdjacentStep } from "../domain/steps";
@@ -15,6 +16,7 @@ interface StepNavigation {
 
 export function useStepNavigation(): StepNavigation {
   const navigation = useWizardNavigation();
+  const { drafts } = useSession();
   const { channel, draft, step, isEditing } = useStep();
   const draftId = draft.id;
 
@@ -39,8 +41,12 @@ export function useStepNavigation(): StepNavigation {
 
   function openNextStep(): void {
     const nextStep = getAdjacentStep(channel, step, 1);
-    if (nextStep)
-      leaveStep(() => navigation.push("Step", { draftId, step: nextStep }));
+    if (!nextStep) return;
+    leaveStep(() => {
+      // Saving in the same batch spares both screens a second render.
+      drafts.updateDraft(draftId, { step: nextStep });
+      navigation.push("Step", { draftId, step: nextStep });
+    });
   }
 
   return {

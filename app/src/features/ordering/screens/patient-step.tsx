@@ -92,6 +92,8 @@ export function PatientStep(): ReactElement {
         query={query}
         items={patients}
         renderRow={renderRow}
+        // Choosing a patient re-renders every mounted row before the next step shows.
+        windowSize={3}
         header={draft.problem && <DraftNotices />}
         empty={
           <StateMessage

@@ -15,7 +15,7 @@ import { useStep, useVisibleErrors } from "../hooks/use-step";
 
 export function ReviewStep(): ReactElement {
   const { t } = useTranslation(["ordering", "common"]);
-  const { channel } = useStep();
+  const { channel, draft } = useStep();
   const errors = useVisibleErrors();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
@@ -26,7 +26,7 @@ export function ReviewStep(): ReactElement {
   return (
     <StepLayout footer={<SubmitFooter {...submit} />}>
       <StepBody ref={scrollRef}>
-        {submit.error && (
+        {submit.error && !draft.problem && (
           <Notice
             tone="danger"
             message={describeError(submit.error)}

@@ -82,7 +82,9 @@ export function StepScreen({
 
   const isCurrent = depth === 0 && !isResuming;
   useEffect(() => {
-    if (isCurrent && !isEditing) drafts.updateDraft(draftId, { step });
+    const isSaved = drafts.getDraft(draftId)?.step === step;
+    if (isCurrent && !isEditing && !isSaved)
+      drafts.updateDraft(draftId, { step });
   }, [draftId, drafts, isCurrent, isEditing, step]);
 
   // A back swipe reveals only the screen directly beneath. Deeper ones stay unmounted,
