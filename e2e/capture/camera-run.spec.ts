@@ -173,3 +173,14 @@ for (const bottom of [24, 48]) {
     await expect.poll(getShutterBottom).toBeLessThan(640 - bottom);
   });
 }
+
+test("the shutter stays in view with 200% text on a small phone", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCamera(page, "foot_medial_l");
+
+  await page.addStyleTag({ content: "html { font-size: 200% }" });
+
+  await expect(getShutter(page)).toBeInViewport({ ratio: 1 });
+});

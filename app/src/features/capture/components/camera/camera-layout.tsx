@@ -6,6 +6,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { layoutStyles } from "../../../../components";
 import { VIEWFINDER_ASPECT_RATIO } from "../../../../core/device";
 import { colors, radii, space } from "../../../../theme/tokens";
 import { fitInside } from "../../domain/sizing";
@@ -18,6 +19,7 @@ interface CameraLayoutProps {
   readonly hint: ReactNode;
   readonly strip: ReactNode;
   readonly modeSwitch: ReactNode;
+  /** Pinned, while large text makes the three above scroll. */
   readonly controls: ReactNode;
   /** Replaces all four of the above. */
   readonly review: ReactNode;
@@ -38,6 +40,8 @@ export function CameraLayout({
   const insets = useSafeAreaInsets();
   const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const isLandscape = width > height;
+  const hasRoomForModeSwitch =
+    height - insets.top - insets.bottom >= MODE_SWITCH_MIN_HEIGHT;
   const viewfinderSize = fitInside(
     { width: VIEWFINDER_ASPECT_RATIO, height: 1 },
     stageSize,
@@ -52,30 +56,25 @@ export function CameraLayout({
         style={[styles.stage, { flexBasis: stageBasis }]}
         onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
       >
-        <View testID="viewfinder" style={[styles.viewfinder, viewfinderSize]}>
-          {children}
-        </View>
+        <View style={[styles.viewfinder, viewfinderSize]}>{children}</View>
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-        contentContainerStyle={[
-          styles.panelContent,
-          isLandscape && styles.sidePanelContent,
-        ]}
-      >
-        {review || (
-          <>
-            <View>
+      <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.column, layoutStyles.grow]}
+        >
+          {review || (
+            <>
               {hint}
               {strip}
-            </View>
-            {height - insets.top - insets.bottom >= MODE_SWITCH_MIN_HEIGHT &&
-              modeSwitch}
-            {controls}
-          </>
-        )}
-      </ScrollView>
+              {hasRoomForModeSwitch && (
+                <View style={styles.modeSwitch}>{modeSwitch}</View>
+              )}
+            </>
+          )}
+        </ScrollView>
+        {!review && <View style={styles.column}>{controls}</View>}
+      </View>
     </View>
   );
 }
@@ -95,23 +94,14 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     position: "absolute",
   },
-  bottomPanel: { flexGrow: 1, flexShrink: 0, maxHeight: "65%" },
-  sidePanel: {
+  bottomPanel: { flexGrow: 1, maxHeight: "55%" },
+  sidePanel: { alignSelf: "center", maxHeight: "100%", width: PANEL_WIDTH },
+  column: {
     alignSelf: "center",
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: "100%",
-    width: PANEL_WIDTH,
-  },
-  panelContent: {
-    alignSelf: "center",
-    flexGrow: 1,
-    gap: space.sm,
-    justifyContent: "space-between",
     maxWidth: 440,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     width: "100%",
   },
-  sidePanelContent: { gap: space.lg },
+  modeSwitch: { flexGrow: 1, justifyContent: "center", paddingTop: space.sm },
 });

@@ -19,7 +19,7 @@ export function GuideOverlay({
 }: GuideOverlayProps): ReactElement {
   const figures = GUIDE_FIGURES[SLOT_GUIDES[slot].view];
   return (
-    <View testID="guide" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <GuideCanvas {...orientation}>
         <FigureGroup
           figures={figures}

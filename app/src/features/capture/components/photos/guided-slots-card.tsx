@@ -57,8 +57,8 @@ export function GuidedSlotsCard({
       {VIEWS.map((view) => (
         <GridRow
           key={view}
-          left={<SlotTile slot={`foot_${view}_l`} photos={photos} />}
-          right={<SlotTile slot={`foot_${view}_r`} photos={photos} />}
+          left={<SlotTile {...photos.getTileProps(`foot_${view}_l`)} />}
+          right={<SlotTile {...photos.getTileProps(`foot_${view}_r`)} />}
         >
           <AppText variant="bodyBold">{t(`grid.${view}.title`)}</AppText>
           <AppText variant="secondary" color="muted">

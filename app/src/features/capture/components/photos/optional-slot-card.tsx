@@ -1,6 +1,5 @@
-import type { OPTIONAL_SLOTS } from "@solewright/domain";
 import Ruler from "lucide-react-native/icons/ruler";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
@@ -12,11 +11,12 @@ import {
 } from "../../../../components";
 import { useDraftSlot } from "../../../../core/drafts";
 import { space } from "../../../../theme/tokens";
-import type { DraftPhotos } from "../../hooks/use-draft-photos";
+import type { BySlot } from "../../domain/photo-defects";
+import type { TileProps } from "../../hooks/use-draft-photos";
 import { describeSlot, formatEarlierDate } from "./slot-text";
 import { SlotThumbnail } from "./slot-thumbnail";
 
-const ICONS_BY_SLOT = {
+const ICONS_BY_SLOT: BySlot<ReactElement> = {
   foot_scale: <IconTile icon={Ruler} />,
   shoe: (
     <IconTile>
@@ -25,35 +25,28 @@ const ICONS_BY_SLOT = {
   ),
 };
 
-interface OptionalSlotCardProps {
-  readonly slot: (typeof OPTIONAL_SLOTS)[number];
-  readonly photos: DraftPhotos;
-}
-
-export function OptionalSlotCard({
+export const OptionalSlotCard = memo(function OptionalSlotCard({
+  draftId,
   slot,
-  photos,
-}: OptionalSlotCardProps): ReactElement {
+  hasDefect,
+  onOpen,
+}: TileProps): ReactElement {
   const { t } = useTranslation(["capture", "labels"]);
-  const status = useDraftSlot(photos.draftId, slot);
+  const status = useDraftSlot(draftId, slot);
   const { state, media } = status;
   const date = state === "done" ? formatEarlierDate(media) : undefined;
 
   return (
     <Touchable
       aria-label={describeSlot(slot, state)}
-      onPress={() => photos.openSlot(slot)}
+      onPress={() => onOpen(slot)}
       style={[cardStyles.surface, styles.card]}
     >
       {state === "empty" ? (
         ICONS_BY_SLOT[slot]
       ) : (
         <View style={styles.thumbnail}>
-          <SlotThumbnail
-            status={status}
-            hasDefect={photos.hasDefect(slot)}
-            isCompact
-          />
+          <SlotThumbnail status={status} hasDefect={hasDefect} isCompact />
         </View>
       )}
       <View style={styles.text}>
@@ -67,7 +60,7 @@ export function OptionalSlotCard({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -58,7 +58,7 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
             <PhotoNotices photos={photos} />
             <Row wraps style={styles.optionalSlots}>
               {OPTIONAL_SLOTS.map((slot) => (
-                <OptionalSlotCard key={slot} slot={slot} photos={photos} />
+                <OptionalSlotCard key={slot} {...photos.getTileProps(slot)} />
               ))}
             </Row>
             {targetSlots.length > 0 && (

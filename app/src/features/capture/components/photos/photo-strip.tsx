@@ -27,7 +27,7 @@ export function PhotoStrip(props: DraftPhotosProps): ReactElement {
       <View style={styles.cells}>
         {slots.map((slot) => (
           <View key={slot} style={styles.cell}>
-            <SlotTile slot={slot} photos={photos} isCompact />
+            <SlotTile {...photos.getTileProps(slot)} isCompact />
           </View>
         ))}
       </View>

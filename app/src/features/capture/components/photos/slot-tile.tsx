@@ -1,5 +1,4 @@
-import type { PhotoSlot } from "@solewright/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, TextButton, Touchable } from "../../../../components";
@@ -7,28 +6,29 @@ import { useSession } from "../../../../core/auth/use-session";
 import { VIEWFINDER_ASPECT_RATIO } from "../../../../core/device";
 import { useDraftSlot } from "../../../../core/drafts";
 import { colors, radii } from "../../../../theme/tokens";
-import type { DraftPhotos } from "../../hooks/use-draft-photos";
+import type { TileProps } from "../../hooks/use-draft-photos";
 import { SlotDrawing } from "../drawings/slot-drawing";
 import { describeSlot, formatEarlierDate } from "./slot-text";
 import { SlotThumbnail } from "./slot-thumbnail";
 
-interface SlotTileProps {
-  readonly slot: PhotoSlot;
-  readonly photos: DraftPhotos;
+interface SlotTileProps extends TileProps {
   /** Too small for a date or a button of its own. */
   readonly isCompact?: boolean;
 }
 
-export function SlotTile({
+export const SlotTile = memo(function SlotTile({
+  draftId,
   slot,
-  photos,
+  highlightsMissing,
+  hasDefect,
+  onOpen,
   isCompact,
 }: SlotTileProps): ReactElement {
   const { t } = useTranslation(["capture", "common", "labels"]);
   const { drafts } = useSession();
-  const status = useDraftSlot(photos.draftId, slot);
+  const status = useDraftSlot(draftId, slot);
   const isEmpty = status.state === "empty";
-  const isMissing = isEmpty && photos.highlightsMissing;
+  const isMissing = isEmpty && highlightsMissing;
   const date = formatEarlierDate(status.media);
 
   return (
@@ -36,7 +36,7 @@ export function SlotTile({
       <View>
         <Touchable
           aria-label={describeSlot(slot, isMissing ? "missing" : status.state)}
-          onPress={() => photos.openSlot(slot)}
+          onPress={() => onOpen(slot)}
           style={styles.tile}
         >
           {isEmpty ? (
@@ -56,7 +56,7 @@ export function SlotTile({
           ) : (
             <SlotThumbnail
               status={status}
-              hasDefect={photos.hasDefect(slot)}
+              hasDefect={hasDefect}
               isCompact={isCompact}
             />
           )}
@@ -68,7 +68,7 @@ export function SlotTile({
               label: t(`labels:mediaKind.${slot}`),
             })}
             color="onDark"
-            onPress={() => drafts.retryUpload(photos.draftId, slot)}
+            onPress={() => drafts.retryUpload(draftId, slot)}
             style={styles.retry}
           />
         )}
@@ -80,7 +80,7 @@ export function SlotTile({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

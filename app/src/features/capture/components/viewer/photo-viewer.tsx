@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     marginHorizontal: -space.sm,
-    rowGap: space.sm,
+    gap: space.xs,
   },
   actionGroup: {
     flexDirection: "row",
