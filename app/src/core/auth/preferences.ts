@@ -1,4 +1,8 @@
-import type { PaymentMethod, ShoeSizeSystem } from "@solewright/domain";
+import type {
+  ClinicInput,
+  PaymentMethod,
+  ShoeSizeSystem,
+} from "@solewright/domain";
 
 /** Choices that the app remembers for one user on one device. */
 export interface Preferences {
@@ -6,4 +10,9 @@ export interface Preferences {
   readonly currency?: string;
   readonly paymentMethod?: PaymentMethod;
   readonly hasSeenCameraHelp?: boolean;
+  /** What has been typed in Clinic setup, until the user has a clinic. */
+  readonly clinicSetup?: {
+    readonly stepIndex: number;
+    readonly clinic: ClinicInput;
+  };
 }

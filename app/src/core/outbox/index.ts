@@ -1,2 +1,3 @@
 export type { OutboxFollowUp, OutboxItem, OutboxPhoto } from "./outbox-item";
+export { listPhotos } from "./outbox-item";
 export * from "./use-outbox";
