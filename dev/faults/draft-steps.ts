@@ -73,6 +73,7 @@ export async function startOrder(
   };
   await drafts.retrySave();
   orders.push(order);
+  scenario.patientNames.push(patientName);
   await fillEmptySlots(scenario, order);
 }
 
@@ -113,6 +114,7 @@ const changePatient: DraftStep = async (scenario, order) => {
     patient: createNewPatient(patientName),
   });
   recordContent(order, { patientName });
+  scenario.patientNames.push(patientName);
 };
 
 export const deleteDraft: DraftStep = async ({ app }, order) => {

@@ -134,6 +134,7 @@ export async function runScenario(
       userId: app.session.userId,
       random: createSeededRandom(seed * 2),
       orders: [],
+      patientNames: [],
       getSerial: () => ++serial,
       countEvent,
     };

@@ -30,6 +30,8 @@ export interface Scenario {
   readonly userId: string;
   readonly random: Random;
   readonly orders: ExpectedOrder[];
+  /** Every patient that the user added, whatever became of the draft. */
+  readonly patientNames: string[];
   /** Returns 1, 2, 3 and so on, to make every value distinct. */
   readonly getSerial: () => number;
   readonly countEvent: (name: string) => void;

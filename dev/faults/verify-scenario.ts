@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
 import type { OrderDetail } from "@solewright/domain";
 import { downloadPhotoLabel } from "./harness/test-photos";
-import { downloadOrderLabels } from "./harness/user-actions";
+import { downloadOrderLabels, listPatientNames } from "./harness/user-actions";
 import type { ExpectedOrder, Scenario } from "./scenario-state";
 
 async function verifyOrder(
@@ -54,7 +54,6 @@ export async function verifyScenario(scenario: Scenario): Promise<void> {
     await verifyOrder(scenario, expected, await api.getOrder(id));
   }
 
-  const { items: patients } = await api.listPatients({});
-  const names = patients.map(({ fullName }) => fullName);
-  assert.deepEqual(names, [...new Set(names)]);
+  const patientNames = await listPatientNames(scenario.app);
+  assert.deepEqual(patientNames.sort(), [...scenario.patientNames].sort());
 }

@@ -4,6 +4,7 @@ import {
   createNewPatient,
   downloadOrderLabels,
   getInitialLabels,
+  listPatientNames,
   listUnsentFiles,
   readDraftLabels,
   stagePhoto,
@@ -118,12 +119,34 @@ describe("a new patient", () => {
     expect(order.patientName).toBe("Ann");
   });
 
+  it("is sent although their only draft was deleted offline", async () => {
+    await app.setConnected(false);
+    await drafts.deleteDraft(await createCompleteDraft(app));
+    await app.restart();
+
+    await app.setConnected(true);
+    await waitUntilAllSent(app);
+
+    expect(await listPatientNames(app)).toEqual(["Ann"]);
+  });
+
+  it("is sent although their draft changed its patient offline", async () => {
+    await app.setConnected(false);
+    const draftId = await createCompleteDraft(app);
+    drafts.updateDraft(draftId, { patient: createNewPatient("Ben") });
+
+    await app.setConnected(true);
+    await drafts.submitDraft(draftId);
+
+    expect(await listPatientNames(app)).toEqual(["Ann", "Ben"]);
+  });
+
   it("is created once when the reply is lost", async () => {
     app.injectFault(/^PUT \/patients/, "drop_reply");
 
     await placeOrder(app);
 
-    expect((await app.session.api.listPatients({})).items).toHaveLength(1);
+    expect(await listPatientNames(app)).toEqual(["Ann"]);
   });
 });
 

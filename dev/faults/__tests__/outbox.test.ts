@@ -163,3 +163,14 @@ describe("a refused item", () => {
     expect(await fetchAmounts()).toEqual([200]);
   });
 });
+
+it("still shows a sent payment after a kill and an offline start", async () => {
+  await recordPayment(app, orderId, 100);
+  await waitUntilAllSent(app);
+  app.isConnected = false;
+
+  await app.restart();
+
+  const order = app.session.queryClient.getQueryData(["order", orderId]);
+  expect(order.payments).toMatchObject([{ amountMinor: 100 }]);
+});

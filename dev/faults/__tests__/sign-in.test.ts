@@ -21,6 +21,7 @@ import {
 } from "./fixtures";
 
 const REFRESH = /\/auth\/refresh$/;
+const SIGN_OUT = /\/auth\/sign-out$/;
 
 let app;
 
@@ -149,4 +150,26 @@ it("leaves no file after a sign-out during uploads", async () => {
   await app.signOut();
 
   expect([...app.device.blobs.keys()]).toEqual([]);
+});
+
+it("leaves no file when the app is killed while a sign-out waits for the server", async () => {
+  await createCompleteDraft(app);
+  app.interceptor = ({ line }) =>
+    SIGN_OUT.test(line) ? createDeferred().promise : undefined;
+  void app.signOut();
+  await waitUntil(() => app.countRequests(SIGN_OUT) > 0);
+
+  await app.restart();
+
+  expect([...app.device.blobs.keys()]).toEqual([]);
+});
+
+it("removes the cached records at a start without credentials", async () => {
+  await placeOrder(app);
+  await app.device.secrets.deleteSecret("credentials");
+
+  await app.restart();
+
+  const paths = [...app.device.blobs.keys()];
+  expect(paths.filter((path) => path.includes("/cache/"))).toEqual([]);
 });

@@ -51,6 +51,11 @@ export function createNewPatient(fullName: string): DraftPatient {
   };
 }
 
+export async function listPatientNames(app: TestApp): Promise<string[]> {
+  const { items } = await app.session.api.listPatients({});
+  return items.map(({ fullName }) => fullName);
+}
+
 export async function takePhoto(
   app: TestApp,
   draftId: string,

@@ -1,5 +1,6 @@
 import { ServiceError, type Media } from "@solewright/domain";
 import type { FileStore } from "../device";
+import { createLinkedAbortController } from "../linked-abort-controller";
 import type { HttpTransport } from "./http-transport";
 import type { MediaUpload, UploadOptions } from "./solewright-api";
 
@@ -27,12 +28,10 @@ export async function sendUploadForm(
   form: FormData,
   { onProgress, signal }: UploadOptions = {},
 ): Promise<Media> {
-  const controller = new AbortController();
+  const controller = createLinkedAbortController(signal);
   const abortRequest = (): void => controller.abort();
   let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
   let isSettled = false;
-  signal?.addEventListener("abort", abortRequest);
-  if (signal?.aborted) abortRequest();
 
   try {
     return await sendRequest<Media>({
@@ -56,6 +55,5 @@ export async function sendUploadForm(
   } finally {
     isSettled = true;
     clearTimeout(stallTimer);
-    signal?.removeEventListener("abort", abortRequest);
   }
 }

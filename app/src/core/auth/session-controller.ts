@@ -4,12 +4,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { SolewrightApi } from "../api/solewright-api";
 import type { ConnectivityMonitor } from "../connectivity/connectivity-monitor";
 import type { DocumentStorage } from "../storage/json-document";
-import {
-  getCacheDirectory,
-  getUserDirectory,
-  openUserSession,
-  type UserSession,
-} from "./user-session";
+import { getUserDirectory, removeCachedRecords } from "./user-directories";
+import { openUserSession, type UserSession } from "./user-session";
 
 const BROADCAST_TOPIC = "session";
 
@@ -64,8 +60,11 @@ export function createSessionController(
       const userId = user?.id ?? (await api.getSignedInUserId());
       if (userId === getSession()?.userId) return;
       await closeSession();
-      if (userId === null)
+      if (userId === null) {
+        // Also covers an expiry that a kill interrupted, and this tab's last writes after another's sign-out.
+        await removeCachedRecords(storage.files);
         return store.setState({ status: "signed_out" }, true);
+      }
 
       const session = await openUserSession({
         userId,
@@ -102,10 +101,11 @@ export function createSessionController(
     const session = await closeSession();
     try {
       await session?.drafts.deleteServerCopies();
+      // First, because the user may kill the app while `api.signOut` waits for the server.
+      // Deleting the account can expire the session before this call, hence `lastUserId`.
+      if (lastUserId) await storage.files.remove(getUserDirectory(lastUserId));
       await api.signOut();
       storage.instances.broadcast(BROADCAST_TOPIC);
-      // Deleting the account can expire the session before this call.
-      if (lastUserId) await storage.files.remove(getUserDirectory(lastUserId));
     } finally {
       await matchStoredCredentials();
     }
@@ -113,11 +113,10 @@ export function createSessionController(
 
   /** Unsent work stays on the device until the same user signs in again. */
   async function expireSession(): Promise<void> {
-    const session = await closeSession();
-    if (!session) return;
+    if (!(await closeSession())) return;
     store.setState({ status: "expired" }, true);
     storage.instances.broadcast(BROADCAST_TOPIC);
-    await storage.files.remove(getCacheDirectory(session.userId));
+    await removeCachedRecords(storage.files);
   }
 
   const restoreSession = (): Promise<void> =>

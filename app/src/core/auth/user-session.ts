@@ -9,6 +9,7 @@ import {
   type LiveConnection,
 } from "../live/live-connection";
 import { createMediaCache, type MediaCache } from "../media/media-cache";
+import { startOrderEviction } from "../media/order-eviction";
 import { openOutbox, type Outbox } from "../outbox/outbox";
 import {
   createQueryClient,
@@ -19,6 +20,7 @@ import { persistQueries } from "../query/query-persistence";
 import type { DocumentStorage } from "../storage/json-document";
 import type { Preferences } from "./preferences";
 import { openStoredState } from "./stored-state";
+import { getCacheDirectory, getUserDirectory } from "./user-directories";
 
 /** Everything that belongs to the signed-in user, with one teardown. */
 export interface UserSession {
@@ -44,15 +46,6 @@ interface UserSessionOptions {
   readonly connectivity: ConnectivityMonitor;
 }
 
-export function getUserDirectory(userId: string): string {
-  return `users/${userId}`;
-}
-
-/** Holds only copies of server records, never unsent work. */
-export function getCacheDirectory(userId: string): string {
-  return `${getUserDirectory(userId)}/cache`;
-}
-
 export async function openUserSession({
   userId,
   user,
@@ -74,7 +67,7 @@ export async function openUserSession({
     `${cacheDirectory}/user`,
     (storedUser) => user ?? storedUser ?? api.getCurrentUser(),
   );
-  const [preferences, stopPersistingQueries] = await Promise.all([
+  const [preferences, queryPersistence] = await Promise.all([
     openStoredState<Preferences>(
       storage,
       `${directory}/preferences`,
@@ -83,9 +76,7 @@ export async function openUserSession({
     persistQueries(queryClient, storage, `${cacheDirectory}/queries`),
   ]);
 
-  mediaCache
-    .evictOrders((orderId) => !queryClient.getQueryState(["order", orderId]))
-    .catch((error) => console.warn("Could not evict cached media", error));
+  const stopOrderEviction = startOrderEviction(queryClient, mediaCache);
 
   const syncDependencies = {
     files: storage.files,
@@ -94,6 +85,7 @@ export async function openUserSession({
     api,
     connectivity,
     queryClient,
+    queryPersistence,
     mediaCache,
   };
   const [drafts, outbox] = await Promise.all([
@@ -135,13 +127,14 @@ export async function openUserSession({
     refreshUser,
     async close() {
       live.close();
+      stopOrderEviction();
       mediaCache.close();
       await Promise.all([
         drafts.close(),
         outbox.close(),
         userState.close(),
         preferences.close(),
-        stopPersistingQueries(),
+        queryPersistence.close(),
       ]);
       queryClient.clear();
     },

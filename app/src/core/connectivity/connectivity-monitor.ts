@@ -24,6 +24,7 @@ export function startConnectivityMonitor(
 ): ConnectivityMonitor {
   const store = createStore<ConnectivityState>(() => ({ isOnline: true }));
   let latestProbeId = 0;
+  let isProbing = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -34,6 +35,7 @@ export function startConnectivityMonitor(
 
   function recordResult(probeId: number, isOnline: boolean): void {
     if (probeId !== latestProbeId) return;
+    isProbing = false;
     failureCount = isOnline ? 0 : failureCount + 1;
     if (!isOnline)
       retryTimer = setTimeout(probeServer, getBackoffDelayMs(failureCount));
@@ -43,6 +45,7 @@ export function startConnectivityMonitor(
   function probeServer(): void {
     cancelProbes();
     const probeId = latestProbeId;
+    isProbing = true;
     api.checkHealth().then(
       () => recordResult(probeId, true),
       (error) => recordResult(probeId, !hasErrorCode(error, "unreachable")),
@@ -51,7 +54,10 @@ export function startConnectivityMonitor(
 
   const subscriptions = [
     network.onChange(probeServer),
-    api.onUnreachable(probeServer),
+    api.onUnreachable(() => {
+      // Requests that time out in turn would supersede each probe before its own timeout.
+      if (!isProbing) probeServer();
+    }),
   ];
 
   return {

@@ -4,11 +4,11 @@ import {
   type Timestamp,
 } from "@solewright/domain";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import type { Draft, DraftEdit, DraftMedia } from "./draft";
+import type { Draft, DraftEdit, DraftMedia, DraftPatient } from "./draft";
 
 export type NewMedia = Omit<DraftMedia, "revision" | "isUploaded">;
 
-export function isDeepEqual(left: unknown, right: unknown): boolean {
+function isDeepEqual(left: unknown, right: unknown): boolean {
   return replaceEqualDeep(left, right) === left;
 }
 
@@ -17,6 +17,7 @@ export function createEmptyDraft(id: string): Draft {
     id,
     step: "patient",
     patient: null,
+    detachedPatients: [],
     fields: EMPTY_ORDER_FIELDS,
     wizard: {},
     media: {},
@@ -28,6 +29,13 @@ export function createEmptyDraft(id: string): Draft {
     wasSubmitSent: false,
     isDeleted: false,
   };
+}
+
+export function listUnsentPatients(draft: Draft): DraftPatient[] {
+  const { patient, detachedPatients } = draft;
+  return patient?.isNew
+    ? [...detachedPatients, patient]
+    : [...detachedPatients];
 }
 
 export function applyEdit(
@@ -45,12 +53,26 @@ export function applyEdit(
   return {
     ...draft,
     patient,
+    detachedPatients: listUnsentPatients(draft).filter(
+      ({ id }) => id !== patient?.id,
+    ),
     fields,
     step: edit.step ?? draft.step,
     wizard: { ...draft.wizard, ...edit.wizard },
     problem: isProblemSolved ? null : draft.problem,
     revision: isContentUnchanged ? draft.revision : draft.revision + 1,
     updatedAt,
+  };
+}
+
+export function markPatientSent(draft: Draft, patient: DraftPatient): Draft {
+  const { isNew: _isNew, ...sentPatient } = patient;
+  return {
+    ...draft,
+    patient: isDeepEqual(draft.patient, patient) ? sentPatient : draft.patient,
+    detachedPatients: draft.detachedPatients.filter(
+      ({ id }) => id !== patient.id,
+    ),
   };
 }
 

@@ -7,7 +7,12 @@ import {
 import { v4 as createUuid } from "uuid";
 import type { FileStore } from "../device";
 import type { ByMediaKind, DraftEdit } from "./draft";
-import { applyEdit, createEmptyDraft, setSlotMedia } from "./draft-changes";
+import {
+  applyEdit,
+  createEmptyDraft,
+  listUnsentPatients,
+  setSlotMedia,
+} from "./draft-changes";
 import { recoverMediaFiles } from "./draft-files";
 import { selectDrafts, type DraftRepository } from "./draft-repository";
 
@@ -16,7 +21,10 @@ export interface DraftEditor {
   readonly createDraft: (edit?: DraftEdit, sourceOrder?: OrderDetail) => string;
   /** Shows at once and is stored in the background. Pass only the keys that changed. */
   readonly updateDraft: (draftId: string, edit: DraftEdit) => void;
-  /** Also takes a damaged draft's id. The server's copy is deleted when it can be reached. */
+  /**
+   * Also takes a damaged draft's id. When the server can be reached, its copy is
+   * deleted and a patient that was added in the draft is sent.
+   */
   readonly deleteDraft: (draftId: string) => Promise<void>;
   /** Adds a deleted patient again from the draft's snapshot. */
   readonly restorePatient: (draftId: string) => void;
@@ -58,9 +66,11 @@ export function createDraftEditor(
     async deleteDraft(draftId) {
       const tombstone = { ...createEmptyDraft(draftId), isDeleted: true };
       collection.apply(draftId, (draft) => {
+        if (!draft) return tombstone;
         const wasNeverSent =
-          draft && !draft.isDeleted && !draft.patient && !draft.wasSubmitSent;
-        return wasNeverSent ? null : tombstone;
+          !draft.isDeleted && !draft.patient && !draft.wasSubmitSent;
+        if (wasNeverSent) return null;
+        return { ...tombstone, detachedPatients: listUnsentPatients(draft) };
       });
       try {
         await collection.flush(draftId);

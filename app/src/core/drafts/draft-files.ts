@@ -5,7 +5,7 @@ import {
 } from "@solewright/domain";
 import { v4 as createUuid } from "uuid";
 import type { FileStore } from "../device";
-import { removeUnusedFiles } from "../storage/json-document";
+import { removeUnusedFiles } from "../storage/remove-unused-files";
 import type { MediaFileInfo } from "./draft";
 import type { NewMedia } from "./draft-changes";
 

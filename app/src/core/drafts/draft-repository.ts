@@ -4,7 +4,8 @@ import {
   type RecordCollection,
 } from "../storage/record-collection";
 import type { SyncDependencies } from "../sync/sync-dependencies";
-import type { Draft } from "./draft";
+import type { Draft, DraftPatient } from "./draft";
+import { listUnsentPatients } from "./draft-changes";
 
 /** The stored drafts. Only `collection` exposes the deleted ones. */
 export interface DraftRepository {
@@ -42,6 +43,16 @@ export function selectDrafts({ records }: CollectionState<Draft>): Draft[] {
     .sort(
       (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
     );
+}
+
+/** Each patient once, including those of deleted drafts. */
+export function selectUnsentPatients({
+  records,
+}: CollectionState<Draft>): DraftPatient[] {
+  const patients = Object.values(records).flatMap(listUnsentPatients);
+  return [
+    ...new Map(patients.map((patient) => [patient.id, patient])).values(),
+  ];
 }
 
 export async function openDraftRepository(

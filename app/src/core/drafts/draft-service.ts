@@ -1,6 +1,7 @@
 import type { OrderDetail } from "@solewright/domain";
 import type { StoreApi } from "zustand/vanilla";
 import { createEmitter } from "../emitter";
+import { createLinkedAbortController } from "../linked-abort-controller";
 import type { CollectionState } from "../storage/collection-view";
 import type { SyncDependencies } from "../sync/sync-dependencies";
 import type { Draft } from "./draft";
@@ -60,11 +61,8 @@ export async function openDraftService(
     draftId: string,
     signal?: AbortSignal,
   ): Promise<OrderDetail> {
-    const controller = new AbortController();
-    const abortSubmit = (): void => controller.abort();
-    const unsubscribe = closed.subscribe(abortSubmit);
-    signal?.addEventListener("abort", abortSubmit);
-    if (signal?.aborted) abortSubmit();
+    const controller = createLinkedAbortController(signal);
+    const unsubscribe = closed.subscribe(() => controller.abort());
     try {
       return await submitDraft(submitDependencies, draftId, controller.signal);
     } finally {

@@ -79,6 +79,8 @@ export interface Draft {
   readonly id: string;
   readonly step: DraftStep;
   readonly patient: DraftPatient | null;
+  /** New patients that were still unsent when the draft changed its patient or was deleted. */
+  readonly detachedPatients: readonly DraftPatient[];
   readonly fields: OrderFields;
   readonly wizard: WizardState;
   readonly media: ByMediaKind<DraftMedia>;
@@ -92,7 +94,7 @@ export interface Draft {
   readonly serverPatientId: string | null;
   /** A submit request may have reached the server. */
   readonly wasSubmitSent: boolean;
-  /** An emptied record that remains until the server's copy is deleted. */
+  /** An emptied record that remains until `detachedPatients` are sent and the server's copy is deleted. */
   readonly isDeleted: boolean;
 }
 

@@ -8,7 +8,7 @@ import {
 import { v4 as createUuid } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { FileStore } from "../device";
-import { removeUnusedFiles } from "../storage/json-document";
+import { removeUnusedFiles } from "../storage/remove-unused-files";
 import type { MediaFileInfo } from "./draft";
 import { setSlotMedia, type NewMedia } from "./draft-changes";
 import { copyMediaFile, getMediaPath } from "./draft-files";

@@ -3,7 +3,7 @@ import {
   hasErrorCode,
   type DraftMediaKind,
 } from "@solewright/domain";
-import { removeUnusedFiles } from "../storage/json-document";
+import { removeUnusedFiles } from "../storage/remove-unused-files";
 import type { SyncDependencies } from "../sync/sync-dependencies";
 import {
   startTaskRunner,

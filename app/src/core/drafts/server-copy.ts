@@ -10,7 +10,7 @@ import { refreshPatients } from "../query/query-client";
 import { ignoreRefusal } from "../sync/failures";
 import { cacheOrder, type SyncDependencies } from "../sync/sync-dependencies";
 import type { Draft, DraftPatient } from "./draft";
-import { isDeepEqual } from "./draft-changes";
+import { listUnsentPatients, markPatientSent } from "./draft-changes";
 import type { DraftRepository } from "./draft-repository";
 
 /** Operations on the server's copy of a draft. */
@@ -22,10 +22,11 @@ export interface ServerCopy {
     draftId: string,
     task: () => Promise<T>,
   ) => Promise<T>;
-  /** Sends the patient, if new, and then the draft. */
+  /** Sends the new patients and then the draft. */
   readonly sendDraft: (draft: Draft, patient: DraftPatient) => Promise<void>;
   /** Sends the draft unless the server already has it with the right patient. */
   readonly ensureCopy: (draftId: string) => Promise<void>;
+  /** Sends the new patients of a deleted draft, deletes its copy and removes its record. */
   readonly deleteCopy: (draftId: string) => Promise<void>;
   /** Removes the draft that became `order`, unless it holds later changes. */
   readonly settlePlacedOrder: (order: OrderDetail) => Promise<void>;
@@ -34,7 +35,7 @@ export interface ServerCopy {
 export function needsServerCopy(draft: Draft): boolean {
   const { patient, serverPatientId, problem } = draft;
   if (!patient || problem) return false;
-  return patient.isNew === true || patient.id !== serverPatientId;
+  return listUnsentPatients(draft).length > 0 || patient.id !== serverPatientId;
 }
 
 /** One invalid value would make the server refuse the draft, and its photos with it. */
@@ -53,26 +54,28 @@ export function createServerCopy(
 ): ServerCopy {
   const placedStore = createStore<readonly string[]>(() => []);
 
-  async function sendPatient(
-    draftId: string,
-    patient: DraftPatient,
-  ): Promise<void> {
-    const { id, isNew: _isNew, ...fields } = patient;
-    await api.savePatient(id, fields);
-    void refreshPatients(queryClient);
-    await storeChange(draftId, (draft) =>
-      isDeepEqual(draft.patient, patient)
-        ? { ...draft, patient: { id, ...fields } }
-        : draft,
-    );
+  async function sendNewPatients(draft: Draft): Promise<void> {
+    for (const patient of listUnsentPatients(draft)) {
+      const { id, isNew: _isNew, ...fields } = patient;
+      const request = api.savePatient(id, fields);
+      // The user cannot correct a detached patient, so its refusal must not block the draft.
+      await (patient === draft.patient
+        ? request
+        : request.catch(ignoreRefusal));
+      void refreshPatients(queryClient);
+      collection.update(draft.id, (current) =>
+        markPatientSent(current, patient),
+      );
+    }
   }
 
   async function sendDraft(
-    { id, fields, revision }: Draft,
+    storedDraft: Draft,
     patient: DraftPatient,
   ): Promise<void> {
+    const { id, fields, revision } = storedDraft;
     try {
-      if (patient.isNew) await sendPatient(id, patient);
+      await sendNewPatients(storedDraft);
       const order = await api.saveDraft(id, {
         ...omitInvalidFields(fields),
         patientId: patient.id,
@@ -111,7 +114,9 @@ export function createServerCopy(
 
     async deleteCopy(draftId) {
       await collection.flush(draftId);
-      if (!(await collection.reload(draftId))?.isDeleted) return;
+      const draft = await collection.reload(draftId);
+      if (!draft?.isDeleted) return;
+      await sendNewPatients(draft);
       await api.deleteDraft(draftId).catch(ignoreRefusal);
       await collection.commit(draftId, () => null);
     },

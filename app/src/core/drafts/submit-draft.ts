@@ -30,8 +30,8 @@ function assertNoProblem(draft: Draft | undefined): void {
     throw new ServiceError("order_submitted");
 }
 
-function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error("The submit was aborted by its signal");
+function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error("The submit was aborted by its signal");
 }
 
 /** Deletes the server's surplus files and queues its missing ones. Resolves to whether it has them all. */
@@ -56,7 +56,7 @@ async function reconcileMedia(
 async function sendSubmit(
   dependencies: SubmitDependencies,
   draft: Draft,
-  signal: AbortSignal | undefined,
+  signal: AbortSignal,
 ): Promise<OrderDetail | null> {
   const { api, repository, serverCopy } = dependencies;
   assertNoProblem(draft);
@@ -93,7 +93,7 @@ async function fetchPlacedOrder(
 async function attemptSubmit(
   dependencies: SubmitDependencies,
   draftId: string,
-  signal: AbortSignal | undefined,
+  signal: AbortSignal,
 ): Promise<OrderDetail | null> {
   const { repository, serverCopy } = dependencies;
   const placeOrder = (
@@ -124,7 +124,7 @@ async function attemptSubmit(
 export async function submitDraft(
   dependencies: SubmitDependencies,
   draftId: string,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<OrderDetail> {
   dependencies.slots.retryUpload(draftId);
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {

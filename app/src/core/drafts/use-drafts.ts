@@ -3,8 +3,12 @@ import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useSession } from "../auth/use-session";
-import type { Draft } from "./draft";
-import { selectDraft, selectDrafts } from "./draft-repository";
+import type { Draft, DraftPatient } from "./draft";
+import {
+  selectDraft,
+  selectDrafts,
+  selectUnsentPatients,
+} from "./draft-repository";
 import type { DraftService } from "./draft-service";
 import type { SlotStatus } from "./slot-monitor";
 
@@ -18,6 +22,11 @@ export interface UploadSummary {
 /** Most recently changed first. */
 export function useDrafts(): readonly Draft[] {
   return useStore(useSession().drafts.store, useShallow(selectDrafts));
+}
+
+/** Patients that were added on this device and that the server does not list yet. */
+export function useUnsentPatients(): readonly DraftPatient[] {
+  return useStore(useSession().drafts.store, useShallow(selectUnsentPatients));
 }
 
 /** Undefined once the draft is placed or deleted, in this tab or another. */

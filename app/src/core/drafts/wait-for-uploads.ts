@@ -17,7 +17,7 @@ interface WaitDependencies {
 export async function waitForUploads(
   { connectivity, repository, slots }: WaitDependencies,
   draftId: string,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<void> {
   function waitForChange(): Promise<void> {
     return new Promise((resolve) => {
@@ -25,17 +25,17 @@ export async function waitForUploads(
         slots.subscribeToSlots(handleChange),
         connectivity.store.subscribe(handleChange),
       ];
-      signal?.addEventListener("abort", handleChange);
+      signal.addEventListener("abort", handleChange);
 
       function handleChange(): void {
         for (const unsubscribe of subscriptions) unsubscribe();
-        signal?.removeEventListener("abort", handleChange);
+        signal.removeEventListener("abort", handleChange);
         resolve();
       }
     });
   }
 
-  while (!signal?.aborted) {
+  while (!signal.aborted) {
     const draft = repository.getDraft(draftId);
     const unfinishedSlots = DRAFT_MEDIA_KINDS.map((kind) =>
       slots.getSlotStatus(draftId, kind),

@@ -1,6 +1,7 @@
 import type { Media } from "@solewright/domain";
 import type { MediaApi, MediaSize } from "../api/solewright-api";
 import type { FileStore } from "../device";
+import { removeUnusedFiles } from "../storage/remove-unused-files";
 
 export type MediaReference = Pick<Media, "id" | "orderId" | "mime">;
 
@@ -12,9 +13,9 @@ export interface MediaCache {
     media: MediaReference,
     size: MediaSize,
   ) => Promise<string>;
-  readonly evictOrders: (
-    shouldEvict: (orderId: string) => boolean,
-  ) => Promise<void>;
+  readonly listOrderIds: () => Promise<string[]>;
+  /** Never rejects. */
+  readonly evictOrder: (orderId: string) => Promise<void>;
   readonly close: () => void;
 }
 
@@ -56,12 +57,9 @@ export function createMediaCache(
       return pendingFetch;
     },
 
-    async evictOrders(shouldEvict) {
-      for (const orderId of await files.listDirectory(directory)) {
-        if (!isClosed && shouldEvict(orderId))
-          await files.remove(getOrderDirectory(orderId));
-      }
-    },
+    listOrderIds: () => files.listDirectory(directory),
+    evictOrder: (orderId) =>
+      removeUnusedFiles(files, [getOrderDirectory(orderId)]),
 
     close() {
       isClosed = true;

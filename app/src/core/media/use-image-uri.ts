@@ -18,7 +18,7 @@ export function useImageUri(image: ImageReference): UseQueryResult<string> {
     queryKey:
       "path" in image
         ? ["image-uri", image.path]
-        : ["image-uri", image.media.id, image.size],
+        : ["image-uri", image.media.orderId, image.media.id, image.size],
     async queryFn() {
       const path =
         "path" in image

@@ -113,6 +113,8 @@ export function startOutboxSender(
   async function removeSentItem(item: OutboxItem): Promise<void> {
     const order = await api.getOrder(item.orderId).catch(ignoreRefusal);
     if (order) await cacheOrder(queryClient, order);
+    // Otherwise a kill could leave neither copy, and a user who is offline would enter it again.
+    await dependencies.queryPersistence.saveGroup("order");
     await removeItem(item);
   }
 

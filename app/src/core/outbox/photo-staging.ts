@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid";
 import type { FileStore } from "../device";
-import { removeUnusedFiles } from "../storage/json-document";
+import { removeUnusedFiles } from "../storage/remove-unused-files";
 import type { RecordCollection } from "../storage/record-collection";
 import {
   listPhotos,

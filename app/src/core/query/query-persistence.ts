@@ -13,7 +13,13 @@ import {
 import { QUERY_GROUPS, type AppQueryKey, type QueryGroup } from "./query-keys";
 
 const SAVE_DELAY_MS = 250;
-const MAX_QUERIES_PER_GROUP = 60;
+export const MAX_QUERIES_PER_GROUP = 60;
+
+export interface QueryPersistence {
+  /** Saves `group` without the usual delay. Never rejects. */
+  readonly saveGroup: (group: QueryGroup) => Promise<void>;
+  readonly close: () => Promise<void>;
+}
 
 type StoredQuery = DehydratedState["queries"][number];
 
@@ -51,24 +57,29 @@ function dehydrateGroup(
     .map(toStoredQuery);
 }
 
-/** Restores the last known server records and keeps them stored. Resolves to the teardown function. */
+/** Restores the last known server records and keeps them stored. */
 export async function persistQueries(
   queryClient: QueryClient,
   storage: DocumentStorage,
   directory: string,
-): Promise<() => Promise<void>> {
+): Promise<QueryPersistence> {
   const getDocument = (group: QueryGroup): JsonDocument<StoredQuery[]> =>
     createJsonDocument(storage, `${directory}/${group}`);
   const saveTimers = new Map<QueryGroup, ReturnType<typeof setTimeout>>();
   let lastSave = Promise.resolve();
+  let isClosed = false;
 
-  function saveGroup(group: QueryGroup): void {
+  function saveGroup(group: QueryGroup): Promise<void> {
+    // A request that outlives a sign-out must not store its reply.
+    if (isClosed) return lastSave;
+    clearTimeout(saveTimers.get(group));
     saveTimers.delete(group);
     lastSave = lastSave
       .then(() => getDocument(group).save(dehydrateGroup(queryClient, group)))
       .catch((error) =>
         console.warn(`Could not cache query group "${group}"`, error),
       );
+    return lastSave;
   }
 
   const storedGroups = await Promise.all(
@@ -90,14 +101,18 @@ export async function persistQueries(
     ) {
       saveTimers.set(
         group,
-        setTimeout(() => saveGroup(group), SAVE_DELAY_MS),
+        setTimeout(() => void saveGroup(group), SAVE_DELAY_MS),
       );
     }
   });
 
-  return () => {
-    unsubscribe();
-    for (const timer of saveTimers.values()) clearTimeout(timer);
-    return lastSave;
+  return {
+    saveGroup,
+    close() {
+      isClosed = true;
+      unsubscribe();
+      for (const timer of saveTimers.values()) clearTimeout(timer);
+      return lastSave;
+    },
   };
 }

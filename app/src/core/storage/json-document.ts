@@ -1,4 +1,5 @@
 import type { Device, FileStore } from "../device";
+import { removeUnusedFiles } from "./remove-unused-files";
 
 const FORMAT_VERSION = 1;
 /** An empty file that precedes the first save, to tell an interrupted one from damage. */
@@ -32,18 +33,6 @@ async function listGenerations(
     .filter((name) => /^\d+\.json$/.test(name))
     .map((name) => parseInt(name, 10))
     .sort((left, right) => right - left);
-}
-
-/** For files that nothing refers to: a failure only wastes space, so it is logged. */
-export async function removeUnusedFiles(
-  files: FileStore,
-  paths: Iterable<string>,
-): Promise<void> {
-  try {
-    for (const path of paths) await files.remove(path);
-  } catch (error) {
-    console.warn("Could not remove an unused file", error);
-  }
 }
 
 /** The caller holds the document's lock. */

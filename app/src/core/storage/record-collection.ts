@@ -6,10 +6,10 @@ import {
 } from "./collection-view";
 import {
   readDocument,
-  removeUnusedFiles,
   writeDocument,
   type DocumentStorage,
 } from "./json-document";
+import { removeUnusedFiles } from "./remove-unused-files";
 
 /** Crash-safe records that several app instances can change, each in `<directory>/<id>`. */
 export interface RecordCollection<T> {

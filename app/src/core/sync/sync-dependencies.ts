@@ -4,6 +4,7 @@ import type { UserApi } from "../api/solewright-api";
 import type { ConnectivityMonitor } from "../connectivity/connectivity-monitor";
 import type { MediaCache } from "../media/media-cache";
 import { refreshOrder } from "../query/query-client";
+import type { QueryPersistence } from "../query/query-persistence";
 import type { DocumentStorage } from "../storage/json-document";
 
 /** What the drafts and the outbox of one user work with. */
@@ -12,6 +13,7 @@ export interface SyncDependencies extends DocumentStorage {
   readonly api: UserApi;
   readonly connectivity: ConnectivityMonitor;
   readonly queryClient: QueryClient;
+  readonly queryPersistence: QueryPersistence;
   readonly mediaCache: MediaCache;
 }
 

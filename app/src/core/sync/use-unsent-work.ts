@@ -1,10 +1,12 @@
 import { useStore } from "zustand";
 import { useSession } from "../auth/use-session";
 import { selectDrafts } from "../drafts/draft-repository";
+import { useUnsentPatients } from "../drafts/use-drafts";
 import { selectItems } from "../outbox/outbox-item";
 
 interface UnsentWork {
   readonly draftCount: number;
+  readonly patientCount: number;
   /** Payments, follow-ups and sets of retake photos. */
   readonly outboxCount: number;
 }
@@ -16,6 +18,7 @@ export function useUnsentWork(): UnsentWork {
     drafts.store,
     (state) => selectDrafts(state).length + state.damagedIds.length,
   );
+  const patientCount = useUnsentPatients().length;
   const outboxCount = useStore(
     outbox.store,
     (state) =>
@@ -23,5 +26,5 @@ export function useUnsentWork(): UnsentWork {
         ({ status }) => status !== "sent" && status !== "discarded",
       ).length,
   );
-  return { draftCount, outboxCount };
+  return { draftCount, patientCount, outboxCount };
 }

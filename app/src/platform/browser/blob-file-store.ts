@@ -55,9 +55,13 @@ export function createBlobFileStore(records: BlobRecords): BlobFileStore {
     },
 
     async remove(path) {
-      const paths = [path, ...(await records.listPaths(`${path}/`))];
-      await records.deleteBlobs(paths);
-      paths.forEach(revokeObjectUrl);
+      const prefix = `${path}/`;
+      await records.deleteBlobs([path, ...(await records.listPaths(prefix))]);
+      // An object URL keeps its Blob alive, even after another tab has deleted the record.
+      for (const shownPath of objectUrls.keys()) {
+        if (shownPath === path || shownPath.startsWith(prefix))
+          revokeObjectUrl(shownPath);
+      }
     },
 
     async getDisplayUri(path) {

@@ -3,9 +3,12 @@ import { startConnectivityMonitor } from "../connectivity-monitor";
 
 jest.useFakeTimers();
 
-async function startMonitor(checkHealth, { isNetworkConnected = true } = {}) {
+async function startMonitor(
+  checkHealth,
+  { isNetworkConnected = true, onUnreachable = jest.fn() } = {},
+) {
   const { store } = startConnectivityMonitor(
-    { checkHealth, onUnreachable: jest.fn() },
+    { checkHealth, onUnreachable },
     { onChange: (listener) => listener(isNetworkConnected) },
   );
   await jest.advanceTimersByTimeAsync(0);
@@ -32,6 +35,20 @@ it("goes offline when the server does not answer", async () => {
   const store = await startMonitor(
     jest.fn().mockRejectedValue(new ServiceError("unreachable")),
   );
+
+  expect(store.getState().isOnline).toBe(false);
+});
+
+it("goes offline when requests fail more often than a probe can time out", async () => {
+  const checkHealth = () =>
+    new Promise((_resolve, reject) =>
+      setTimeout(reject, 8000, new ServiceError("unreachable")),
+    );
+  const store = await startMonitor(checkHealth, {
+    onUnreachable: (listener) => setInterval(listener, 5000),
+  });
+
+  await jest.advanceTimersByTimeAsync(20_000);
 
   expect(store.getState().isOnline).toBe(false);
 });

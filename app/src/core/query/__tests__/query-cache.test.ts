@@ -14,10 +14,10 @@ const queryKey = ["order", "1"];
 async function relaunchAfter(fillCache) {
   const device = createMemoryDevice();
   const firstClient = createQueryClient();
-  const stopPersisting = await persistQueries(firstClient, device, "queries");
+  const persistence = await persistQueries(firstClient, device, "queries");
   await fillCache(firstClient);
   await jest.advanceTimersByTimeAsync(1000);
-  await stopPersisting();
+  await persistence.close();
 
   const secondClient = createQueryClient();
   await persistQueries(secondClient, device, "queries");
@@ -51,6 +51,18 @@ it("does not store search results", async () => {
   );
 
   expect(client.getQueryData(queryKey)).toBeUndefined();
+});
+
+it("stores nothing once closed", async () => {
+  const device = createMemoryDevice();
+  const client = createQueryClient();
+  const persistence = await persistQueries(client, device, "queries");
+  await persistence.close();
+  client.setQueryData(queryKey, { status: "shipped" });
+
+  await persistence.saveGroup("order");
+
+  expect(device.blobs.size).toBe(0);
 });
 
 it("fetches again when a change arrives during the first request", async () => {
