@@ -6,7 +6,7 @@ import { createHttpApi } from "./src/core/api/http-api";
 import { createPhoneDevice } from "./src/platform/phone/phone-device";
 import { createSolewrightApp } from "./src/solewright-app";
 
-const device = createPhoneDevice({ serverUrl });
+const device = createPhoneDevice();
 const api = createHttpApi({ serverUrl, device });
 const SolewrightApp = createSolewrightApp({ api, device, serverUrl });
 

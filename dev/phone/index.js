@@ -10,7 +10,7 @@ import { createHttpInbox } from "../shell/http-inbox";
 
 const DevApp = createDevApp({
   serverUrl,
-  device: createPhoneDevice({ serverUrl }),
+  device: createPhoneDevice(),
   inbox: createHttpInbox(serverUrl),
   createApi: (device) => createHttpApi({ serverUrl, device }),
 });

@@ -11,7 +11,7 @@ export interface SecretStore {
 }
 
 export interface NetworkMonitor {
-  /** Reports the current state, then each change. Unknown reachability counts as connected. */
+  /** Reports the current state, then each change. An unknown state counts as connected. */
   onChange(listener: (isConnected: boolean) => void): () => void;
 }
 

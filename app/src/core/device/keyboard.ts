@@ -8,7 +8,10 @@ export interface FormScrollViewProps extends ScrollViewProps {
 export interface KeyboardAdapter {
   /** Wraps the whole app once. */
   readonly Provider: ComponentType<{ readonly children: ReactNode }>;
-  /** Pads its bottom edge by the on-screen keyboard's overlap, which lifts a pinned footer. */
+  /**
+   * Pads its bottom edge by the on-screen keyboard's overlap, which lifts a pinned footer.
+   * Its content must end in the bottom safe-area inset, which the keyboard may cover.
+   */
   readonly AvoidingView: ComponentType<ViewProps>;
   /** Keeps the focused input in view. Rendered inside `AvoidingView`. */
   readonly FormScrollView: ComponentType<FormScrollViewProps>;

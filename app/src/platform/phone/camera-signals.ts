@@ -9,8 +9,9 @@ const VIBRATION_MS: Record<CameraSignal, number> = { tick: 60, shutter: 400 };
 export function playSignal(signal: CameraSignal): void {
   Vibration.vibrate(VIBRATION_MS[signal]);
 
-  // "Playback" is audible with the silent switch on.
-  const mixWithOthers = true;
+  // "Playback" is audible with the silent switch on. With `mixWithOthers`, the library
+  // adds a Bluetooth option that iOS allows only for recording, and the category is not set.
+  const mixWithOthers = Platform.OS !== "ios";
   Sound.setCategory("Playback", mixWithOthers);
   const basePath = Platform.OS === "ios" ? Sound.MAIN_BUNDLE : "asset:";
   const sound = new Sound(`sounds/${signal}.wav`, basePath, () => {

@@ -1,5 +1,4 @@
 import {
-  CachesDirectoryPath,
   downloadFile,
   moveFile,
   type DownloadResultT,
@@ -14,11 +13,13 @@ const replacementMutex = new Mutex();
 export async function downloadToStore(
   request: DownloadRequest,
 ): Promise<DownloadResponse> {
-  const temporaryPath = `${CachesDirectoryPath}/download-${createUuid()}`;
+  const destinationPath = await prepareStorePath(request.path);
+  // Beside the destination, so that a sign-out also deletes a part that a kill left behind.
+  const temporaryPath = `${destinationPath}.${createUuid()}.part`;
   try {
     const { statusCode, body } = await streamResponse(request, temporaryPath);
     if (statusCode !== 200) return { status: statusCode, errorBody: body };
-    await replaceStoredFile(request.path, temporaryPath);
+    await replaceFile(destinationPath, temporaryPath);
     return { status: statusCode };
   } finally {
     await unlinkIfPresent(temporaryPath);
@@ -44,9 +45,11 @@ function streamResponse(
 }
 
 /** iOS refuses to move onto an existing file, so the unlink and move must not interleave. */
-function replaceStoredFile(path: string, sourcePath: string): Promise<void> {
+function replaceFile(
+  destinationPath: string,
+  sourcePath: string,
+): Promise<void> {
   return replacementMutex.runExclusive(async () => {
-    const destinationPath = await prepareStorePath(path);
     await unlinkIfPresent(destinationPath);
     await moveFile(sourcePath, destinationPath);
   });

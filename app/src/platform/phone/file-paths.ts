@@ -11,8 +11,8 @@ export function resolveStorePath(path: string): string {
   return `${DocumentDirectoryPath}/store/${path}`;
 }
 
-export function getParentDirectory(absolutePath: string): string {
-  return absolutePath.slice(0, absolutePath.lastIndexOf("/"));
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf("/"));
 }
 
 /**

@@ -13,12 +13,7 @@ import { createPhoneNetworkMonitor } from "./phone-network";
 import { phonePickers } from "./phone-pickers";
 import { phoneSecrets } from "./phone-secrets";
 
-interface PhoneDeviceOptions {
-  /** The server's origin, without a trailing slash. */
-  readonly serverUrl: string;
-}
-
-export function createPhoneDevice({ serverUrl }: PhoneDeviceOptions): Device {
+export function createPhoneDevice(): Device {
   return {
     camera: {
       Preview: PhoneCameraPreview,
@@ -31,7 +26,7 @@ export function createPhoneDevice({ serverUrl }: PhoneDeviceOptions): Device {
     images: phoneImageLoader,
     files: phoneFileStore,
     secrets: phoneSecrets,
-    network: createPhoneNetworkMonitor(serverUrl),
+    network: createPhoneNetworkMonitor(),
     instances: createPhoneInstanceCoordinator(),
     keyboard: phoneKeyboard,
     exporter: phoneExporter,

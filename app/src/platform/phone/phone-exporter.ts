@@ -1,8 +1,4 @@
-import {
-  CachesDirectoryPath,
-  copyFile,
-  mkdir,
-} from "@dr.pogodin/react-native-fs";
+import { copyFile } from "@dr.pogodin/react-native-fs";
 import { saveDocuments } from "@react-native-documents/picker";
 import { viewDocument } from "@react-native-documents/viewer";
 import { Mutex } from "async-mutex";
@@ -10,20 +6,22 @@ import type { ExportedFile, FileExporter } from "../../core/device";
 import { isCancellation } from "./document-cancellation";
 import {
   convertPathToUri,
+  getParentDirectory,
+  prepareStorePath,
   resolveStorePath,
   unlinkIfPresent,
 } from "./file-paths";
-import { phoneFileStore } from "./phone-file-store";
 
 /**
  * The system shows a file's name on disk, so it gets a copy called `fileName`.
- * A viewer reads that copy after the call returns: the next export deletes it.
+ * A viewer reads that copy after the call returns. It is stored beside the source,
+ * so it is deleted with the draft, the cached order or the user's directory.
  */
 async function copyForExport(file: ExportedFile): Promise<string> {
-  const directory = `${CachesDirectoryPath}/export`;
-  const exportPath = `${directory}/${file.fileName}`;
-  await unlinkIfPresent(directory);
-  await mkdir(directory);
+  const exportPath = await prepareStorePath(
+    `${getParentDirectory(file.path)}/exports/${file.fileName}`,
+  );
+  await unlinkIfPresent(exportPath);
   await copyFile(resolveStorePath(file.path), exportPath);
   return exportPath;
 }
@@ -50,7 +48,7 @@ async function openFile(file: ExportedFile): Promise<void> {
   await viewDocument({ uri, mimeType: file.mime });
 }
 
-/** Exports share one directory, and the system shows one dialog at a time. */
+/** Exports of one file share its copy, and the system shows one dialog at a time. */
 const exportMutex = new Mutex();
 
 export const phoneExporter: FileExporter = {

@@ -15,13 +15,22 @@ import {
   useWindowDimensions,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { FormScrollViewProps, KeyboardAdapter } from "../../core/device";
 
 /** Room under the caret for the rest of its field and one line of error text. */
 const CARET_MARGIN = 48;
 
 function AvoidingView(props: ViewProps): ReactNode {
-  return <KeyboardAvoidingView behavior="padding" automaticOffset {...props} />;
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-bottomInset}
+      {...props}
+    />
+  );
 }
 
 function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactNode {

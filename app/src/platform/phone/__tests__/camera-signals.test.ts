@@ -46,3 +46,11 @@ describe.each([
     expect(vibrate).toHaveBeenCalledTimes(1);
   });
 });
+
+it("sets the iOS playback category without options", () => {
+  const { playSignal, nativeSound } = loadSignals("ios");
+
+  playSignal("tick");
+
+  expect(nativeSound.setCategory).toHaveBeenCalledWith("Playback", false);
+});

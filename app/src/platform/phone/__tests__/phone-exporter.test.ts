@@ -96,6 +96,14 @@ describe.each(PLATFORMS)("exporter on %s", (platform) => {
     });
   });
 
+  it("leaves no copy of an opened file once its directory is removed", async () => {
+    await exporter.openFile(SCAN);
+
+    await phoneFileStore.remove("user");
+
+    expect(fakeDisk.listFiles()).toEqual([]);
+  });
+
   it("opens a printable page in the system viewer", async () => {
     await exporter.printPage({
       path: SCAN.path,

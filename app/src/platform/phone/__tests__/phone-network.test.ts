@@ -13,7 +13,7 @@ async function startMonitor(platform, nativeState) {
   };
   const { createPhoneNetworkMonitor } = jest.requireActual("../phone-network");
   const listener = jest.fn();
-  createPhoneNetworkMonitor("https://lab.test").onChange(listener);
+  createPhoneNetworkMonitor().onChange(listener);
   await jest.advanceTimersByTimeAsync(0);
   return listener;
 }
@@ -31,35 +31,16 @@ describe.each([
     jest.restoreAllMocks();
   });
 
-  it("probes the server's health route and no other host", async () => {
+  it("probes no host", async () => {
     await startMonitor(platform, connectedState);
 
-    const urls = new Set(fetch.mock.calls.map(([url]) => url));
-    expect(urls).toEqual(new Set(["https://lab.test/health"]));
+    expect(fetch).not.toHaveBeenCalled();
   });
 
-  it("counts an unanswered probe as connected", async () => {
-    fetch.mockReturnValue(new Promise(() => {}));
+  it("reports Wi-Fi as connected", async () => {
+    const listener = await startMonitor(platform, connectedState);
 
-    expect(
-      await startMonitor(platform, connectedState),
-    ).toHaveBeenLastCalledWith(true);
-  });
-
-  it("counts a server error as connected", async () => {
-    fetch.mockResolvedValue({ status: 503 });
-
-    expect(
-      await startMonitor(platform, connectedState),
-    ).toHaveBeenLastCalledWith(true);
-  });
-
-  it("counts a failed probe as disconnected", async () => {
-    fetch.mockRejectedValue(new TypeError("Network request failed"));
-
-    expect(
-      await startMonitor(platform, connectedState),
-    ).toHaveBeenLastCalledWith(false);
+    expect(listener).toHaveBeenLastCalledWith(true);
   });
 
   it("reports airplane mode as disconnected", async () => {

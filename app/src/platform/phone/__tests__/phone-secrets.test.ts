@@ -1,4 +1,9 @@
 import { NativeModules } from "react-native";
+import { resetNativeFs } from "../../../../../dev/phone/fake-native-fs";
+
+jest.mock("@dr.pogodin/react-native-fs", () =>
+  jest.requireActual("../../../../../dev/phone/fake-native-fs"),
+);
 
 const items = new Map();
 
@@ -16,7 +21,11 @@ NativeModules.RNKeychainManager = {
 const { phoneSecrets: secrets } = jest.requireActual("../phone-secrets");
 
 describe("phoneSecrets", () => {
-  beforeEach(() => items.clear());
+  beforeEach(() => {
+    items.clear();
+    resetNativeFs("ios");
+  });
+  afterEach(() => jest.restoreAllMocks());
 
   it("keeps one value per key", async () => {
     await secrets.setSecret("first", "1");
@@ -28,6 +37,25 @@ describe("phoneSecrets", () => {
   it("returns null for a deleted key", async () => {
     await secrets.setSecret("tokens", "1");
     await secrets.deleteSecret("tokens");
+
+    expect(await secrets.getSecret("tokens")).toBeNull();
+  });
+
+  it("discards the secret of a previous install", async () => {
+    await secrets.setSecret("tokens", "1");
+
+    resetNativeFs("ios");
+
+    expect(await secrets.getSecret("tokens")).toBeNull();
+    expect(items.size).toBe(0);
+  });
+
+  it("returns null for a secret that can no longer be decrypted", async () => {
+    await secrets.setSecret("tokens", "1");
+    jest.spyOn(console, "warn").mockReturnValue();
+    jest
+      .spyOn(NativeModules.RNKeychainManager, "getGenericPasswordForOptions")
+      .mockRejectedValue(new Error("Decryption failed"));
 
     expect(await secrets.getSecret("tokens")).toBeNull();
   });
