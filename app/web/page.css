@@ -26,6 +26,9 @@ svg {
 :focus-visible {
   outline: 2px solid #164e63;
   outline-offset: 2px;
+}
+
+:focus-visible:not(input, textarea) {
   box-shadow: 0 0 0 2px #ffffff;
 }
 
