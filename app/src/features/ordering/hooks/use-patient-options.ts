@@ -4,7 +4,7 @@ import {
   toSearchTerms,
   type Patient,
 } from "@solewright/domain";
-import { useDrafts, type DraftPatient } from "../../../core/drafts";
+import { useUnsentPatients, type DraftPatient } from "../../../core/drafts";
 import type { PagedQuery } from "../../../core/query/use-paged-query";
 import { usePatientSearch } from "../../patients";
 import { useStep } from "./use-step";
@@ -18,9 +18,7 @@ interface PatientOptions {
 export function usePatientOptions(searchText: string): PatientOptions {
   const { draft } = useStep();
   const { query, patients: serverPatients } = usePatientSearch(searchText);
-  const unsentPatients = useDrafts().flatMap(({ patient }) =>
-    patient?.isNew ? patient : [],
-  );
+  const unsentPatients = useUnsentPatients();
   const selectedPatients =
     draft.patient && !draft.problem ? [draft.patient] : [];
 
