@@ -1,4 +1,4 @@
-import { waitUntilStored } from "../offline/fixtures";
+import { waitUntilStored } from "../support/stored-files";
 import { expect } from "../support";
 import {
   advanceToStep,
