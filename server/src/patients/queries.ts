@@ -17,6 +17,7 @@ import type { PatientPosition } from "./cursor";
 
 interface PatientRange {
   readonly text: string;
+  readonly changedWithinMs?: number;
   readonly after?: PatientPosition;
   readonly rowCount: number;
 }
@@ -43,7 +44,7 @@ const SELECT_PATIENT = `SELECT ${PATIENT_COLUMNS} FROM patients p WHERE ${CAN_SE
 export function listPatientRows(
   db: Queryable,
   actor: Actor,
-  { text, after, rowCount }: PatientRange,
+  { text, changedWithinMs, after, rowCount }: PatientRange,
 ): Promise<(Patient & PatientPosition)[]> {
   return queryRows(
     db,
@@ -52,6 +53,7 @@ export function listPatientRows(
      WHERE ${CAN_SEE_PATIENT}
        AND ${buildSearchCondition("p.search_key", "$4")}
        AND ($5::text IS NULL OR (p.sort_key, p.id) > ($5, $6))
+       AND ($8::integer IS NULL OR p.updated_at > now() - $8 * interval '1 millisecond')
      ORDER BY p.sort_key, p.id
      LIMIT $7`,
     [
@@ -60,6 +62,7 @@ export function listPatientRows(
       after?.sortKey,
       after?.id,
       rowCount,
+      changedWithinMs,
     ],
   );
 }

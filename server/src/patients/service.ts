@@ -40,11 +40,17 @@ export async function getPatient(
 export async function listPatients(
   { pool, appSecret }: Context,
   actor: Actor,
-  { text, cursor, limit }: InferType<typeof patientQuerySchema>,
+  {
+    text,
+    changedWithinMs,
+    cursor,
+    limit,
+  }: InferType<typeof patientQuerySchema>,
 ): Promise<Page<Patient>> {
   const after = cursor ? decodeCursor(appSecret, cursor) : undefined;
   const rows = await listPatientRows(pool, actor, {
     text,
+    changedWithinMs,
     after,
     rowCount: limit + 1,
   });

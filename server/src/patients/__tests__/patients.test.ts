@@ -172,3 +172,21 @@ describe("a patient account", () => {
     );
   });
 });
+
+test("changedWithinMs lists an edited patient and omits an unchanged one", async () => {
+  const [editedId, unchangedId] = [randomUUID(), randomUUID()];
+  await server.pool.query(
+    `INSERT INTO patients (id, clinic_id, owner_user_id, full_name, search_key, updated_at)
+     SELECT unnest($1::uuid[]), $2, $3, 'Old Name', 'old name', now() - interval '1 day'`,
+    [[editedId, unchangedId], clinician.clinicId, clinician.id],
+  );
+
+  await clinician.api
+    .put(`/patients/${editedId}`)
+    .send({ fullName: "New Name" })
+    .expect(200);
+
+  expect(await searchNames({ changedWithinMs: 3_600_000 })).toEqual([
+    "New Name",
+  ]);
+});
