@@ -61,6 +61,13 @@ export async function dropNextResponse(page, method, urlPattern) {
   });
 }
 
+/** Leaves matching requests unanswered. Returns the array that collects their routes. */
+export async function holdRequests(page, urlPattern) {
+  const routes = [];
+  await page.route(urlPattern, (route) => routes.push(route));
+  return routes;
+}
+
 export async function disconnectNetwork(page) {
   await page.context().setOffline(true);
   await expect(

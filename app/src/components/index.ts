@@ -18,6 +18,7 @@ export * from "./display/IconHeading";
 export * from "./display/IconTile";
 export * from "./display/InitialsAvatar";
 export * from "./display/LabeledValue";
+export * from "./display/PageHeading";
 export * from "./display/Pill";
 export * from "./display/StoredImage";
 export * from "./drawings/BrandMark";

@@ -71,10 +71,23 @@ const FONT_WEIGHTS = {
 } as const;
 
 const BROWSER_ROOT_FONT_PX = 16;
+const LARGE_FONT_SIZE = 22;
 
-/** React Native's types allow only numbers, but react-native-web passes any CSS length on. */
-function toRem(points: number): number {
-  return `${points / BROWSER_ROOT_FONT_PX}rem` as unknown as number;
+/**
+ * WCAG asks for 200%; iOS's largest setting would more than triple the text. Titles
+ * grow less, as in both systems' own type scales, so that their words stay whole.
+ */
+export function getMaxFontScale({ fontSize = 0 }: TextStyle): number {
+  return fontSize >= LARGE_FONT_SIZE ? 1.5 : 2;
+}
+
+/**
+ * Browsers apply the user's text size only to `rem` lengths. React Native's types
+ * allow only numbers, but react-native-web passes any CSS length on.
+ */
+function toScalableLength(points: number, maxScale: number): number {
+  const length = `min(${points / BROWSER_ROOT_FONT_PX}rem, ${points * maxScale}px)`;
+  return length as unknown as number;
 }
 
 function defineTextStyle(
@@ -85,17 +98,16 @@ function defineTextStyle(
   // Phones pick the face by its name, and a `fontWeight` would make them pick another.
   if (Platform.OS !== "web") return { fontFamily, fontSize, lineHeight };
 
-  // Browsers apply the user's text size only to `rem` lengths.
+  const maxScale = getMaxFontScale({ fontSize });
   return {
     fontFamily: `${fontFamily}, system-ui, sans-serif`,
     fontWeight: FONT_WEIGHTS[fontFamily],
-    fontSize: toRem(fontSize),
-    lineHeight: toRem(lineHeight),
+    fontSize: toScalableLength(fontSize, maxScale),
+    lineHeight: toScalableLength(lineHeight, maxScale),
   };
 }
 
 export const textStyles = {
-  countdown: defineTextStyle("Lexend-Bold", 120, 140),
   display: defineTextStyle("Lexend-Bold", 32, 40),
   title: defineTextStyle("Lexend-Bold", 24, 30),
   figure: defineTextStyle("Lexend-SemiBold", 22, 28),

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { metrics, radii, space } from "../../theme/tokens";
 import { AppText } from "../display/AppText";
 import { InlineError } from "../forms/InlineError";
+import { useFocusHandle, type FocusHandle } from "../forms/use-focus-handle";
 import { SelectionMark } from "./SelectionMark";
 import { Touchable } from "./Touchable";
 
 interface CheckboxProps {
-  readonly ref?: Ref<View>;
+  readonly ref?: Ref<FocusHandle>;
   readonly label: string;
   readonly isChecked: boolean;
   readonly onChange: (isChecked: boolean) => void;
@@ -21,10 +22,11 @@ export function Checkbox({
   onChange,
   error,
 }: CheckboxProps): ReactElement {
+  const controlRef = useFocusHandle(ref);
   return (
     <View style={styles.field}>
       <Touchable
-        ref={ref}
+        ref={controlRef}
         role="checkbox"
         aria-checked={isChecked}
         onPress={() => onChange(!isChecked)}
@@ -41,11 +43,12 @@ export function Checkbox({
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   row: {
-    alignItems: "center",
+    alignItems: "flex-start",
     borderRadius: radii.small,
     flexDirection: "row",
     gap: space.md,
     minHeight: metrics.touchTarget,
+    paddingTop: space.xs,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingTop: 2 },
 });

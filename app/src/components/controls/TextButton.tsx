@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: metrics.touchTarget,
     minWidth: metrics.touchTarget,
+    paddingVertical: space.sm,
   },
   label: { flexShrink: 1 },
   underlined: { textDecorationLine: "underline" },

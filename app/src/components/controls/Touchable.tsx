@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement, ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import {
   Platform,
   Pressable,
@@ -8,8 +8,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
-
-const ROLES_TOGGLED_BY_SPACE = ["checkbox", "radio", "switch", "tab"];
+import { createBrowserHandlers } from "./browser-handlers";
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -29,25 +28,14 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  // react-native-web activates only buttons with Space.
-  function handleKeyDown(event: KeyboardEvent): void {
-    if (
-      event.key === " " &&
-      !disabled &&
-      ROLES_TOGGLED_BY_SPACE.includes(role)
-    ) {
-      event.preventDefault();
-      onPress();
-    }
-  }
-
+  const hasBrowserHandlers = Platform.OS === "web" && !disabled;
   return (
     <Pressable
       {...props}
-      {...Platform.select({ web: { onKeyDown: handleKeyDown } })}
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
+      {...(hasBrowserHandlers && createBrowserHandlers(role, onPress))}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

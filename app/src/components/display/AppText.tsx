@@ -2,13 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import {
   colors,
+  getMaxFontScale,
   textStyles,
   type ColorName,
   type TextVariant,
 } from "../../theme/tokens";
-
-/** WCAG asks for 200%; iOS's largest setting would more than triple the text. */
-export const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -29,7 +27,7 @@ export function AppText({
     <Text
       role={headingLevel && "heading"}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(textStyles[variant])}
       {...props}
       style={[
         styles.text,

@@ -5,14 +5,12 @@ import { AppText } from "./AppText";
 interface LabeledValueProps {
   readonly label: string;
   readonly value: string;
-  readonly numberOfLines?: number;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 export function LabeledValue({
   label,
   value,
-  numberOfLines,
   style,
 }: LabeledValueProps): ReactElement {
   return (
@@ -20,11 +18,7 @@ export function LabeledValue({
       <AppText variant="secondary" color="muted">
         {label}
       </AppText>
-      <AppText
-        variant="bodyStrong"
-        numberOfLines={numberOfLines}
-        selectable={numberOfLines === undefined}
-      >
+      <AppText variant="bodyStrong" selectable>
         {value}
       </AppText>
     </View>

@@ -32,6 +32,7 @@ export function StoredImage({
       {uri !== undefined && (
         <Image
           source={{ uri }}
+          accessible={label !== undefined}
           aria-label={label}
           resizeMode="contain"
           resizeMethod="resize"

@@ -4,7 +4,8 @@ export interface GuidePaths {
   readonly floor?: string;
 }
 
-export type FootView = "top" | "medial" | "posterior";
+export const FOOT_VIEWS = ["top", "medial", "posterior"] as const;
+export type FootView = (typeof FOOT_VIEWS)[number];
 
 export const GUIDE_VIEW_BOX = { width: 300, height: 400 } as const;
 

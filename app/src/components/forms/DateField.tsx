@@ -26,11 +26,13 @@ interface DateFieldProps extends FieldTexts {
 interface DatePartInputProps extends TextBoxProps {
   readonly fieldLabel: string;
   readonly name: DatePartName;
+  readonly onNext?: () => void;
 }
 
 function DatePartInput({
   fieldLabel,
   name,
+  onNext,
   ...props
 }: DatePartInputProps): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +46,7 @@ function DatePartInput({
         aria-label={t("date.partLabel", { label: fieldLabel, part })}
         placeholder={t(`date.${name}Example`)}
         inputMode="numeric"
+        {...(onNext && bindEnterKey("next", onNext))}
         {...props}
       />
     </View>
@@ -87,7 +90,7 @@ export function DateField({
           {...shared}
           ref={ref}
           name="day"
-          {...bindEnterKey("next", focusMonth)}
+          onNext={focusMonth}
           value={parts.day}
           onChangeText={(text) => changePart("day", text)}
         />
@@ -95,7 +98,7 @@ export function DateField({
           {...shared}
           ref={monthRef}
           name="month"
-          {...bindEnterKey("next", focusYear)}
+          onNext={focusYear}
           value={parts.month}
           onChangeText={(text) => changePart("month", text)}
         />
@@ -106,7 +109,7 @@ export function DateField({
           value={parts.year}
           onChangeText={(text) => changePart("year", text)}
           onBlur={onBlur}
-          onSubmitEditing={onSubmitEditing}
+          onNext={onSubmitEditing}
         />
       </Row>
     </FieldFrame>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../display/AppText";
 import { InlineError } from "./InlineError";
 
@@ -12,7 +12,6 @@ export interface FieldTexts {
 interface FieldFrameProps extends FieldTexts {
   /** The id of the error or hint, for the control's `aria-describedby`. */
   readonly descriptionId?: string;
-  readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
 
@@ -21,11 +20,10 @@ export function FieldFrame({
   hint,
   error,
   descriptionId,
-  style,
   children,
 }: FieldFrameProps): ReactElement {
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <AppText variant="label">{label}</AppText>
       {children}
       <InlineError id={descriptionId} message={error} />

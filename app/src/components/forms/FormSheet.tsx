@@ -23,13 +23,21 @@ export function FormSheet({
   saveLabel,
   canSaveOffline,
   isDestructive,
+  onClose,
   ...props
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
   const isBlocked = !useIsOnline() && !canSaveOffline;
+
+  /** A save that failed after closing would lose the input without a message. */
+  function closeUnlessSubmitting(): void {
+    if (!submission.isSubmitting) onClose();
+  }
+
   return (
     <Sheet
       {...props}
+      onClose={closeUnlessSubmitting}
       hasUnsavedChanges={submission.isDirty && !submission.isSubmitting}
       footer={
         <>

@@ -80,7 +80,12 @@ export function OptionSheet({
         initialNumToRender={16}
         ListEmptyComponent={NoMatchMessage}
         renderItem={({ item }) => (
-          <Touchable onPress={() => onSelect(item.value)} style={styles.option}>
+          <Touchable
+            aria-current={item.value === value}
+            accessibilityState={{ selected: item.value === value }}
+            onPress={() => onSelect(item.value)}
+            style={styles.option}
+          >
             <AppText
               variant={item.value === value ? "bodyBold" : "body"}
               style={layoutStyles.fill}
@@ -104,5 +109,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     marginHorizontal: space.lg,
     minHeight: metrics.fieldHeight,
+    paddingVertical: space.sm,
   },
 });

@@ -1,6 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactElement, type Ref } from "react";
-import { StyleSheet, type View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, space } from "../../theme/tokens";
 import { Touchable } from "../controls/Touchable";
 import { AppText } from "../display/AppText";
@@ -8,9 +8,10 @@ import { layoutStyles } from "../layout/layout-styles";
 import { FieldFrame, type FieldTexts } from "./FieldFrame";
 import { OptionSheet, type PickerOption } from "./OptionSheet";
 import { inputStyles } from "./TextBox";
+import { useFocusHandle, type FocusHandle } from "./use-focus-handle";
 
 interface PickerFieldProps extends FieldTexts {
-  readonly ref?: Ref<View>;
+  readonly ref?: Ref<FocusHandle>;
   readonly placeholder: string;
   readonly options: readonly PickerOption[];
   readonly value: string;
@@ -28,6 +29,7 @@ export function PickerField({
   hint,
   error,
 }: PickerFieldProps): ReactElement {
+  const controlRef = useFocusHandle(ref);
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
@@ -39,8 +41,9 @@ export function PickerField({
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Touchable
-        ref={ref}
+        ref={controlRef}
         aria-label={`${label}: ${selectedLabel ?? placeholder}`}
+        accessibilityHint={error ?? hint}
         onPress={() => setIsOpen(true)}
         style={[
           inputStyles.box,

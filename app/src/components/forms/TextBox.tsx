@@ -1,8 +1,14 @@
 import type { LucideIcon } from "lucide-react-native";
 import { useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { colors, metrics, radii, space, textStyles } from "../../theme/tokens";
-import { MAX_FONT_SCALE } from "../display/AppText";
+import {
+  colors,
+  getMaxFontScale,
+  metrics,
+  radii,
+  space,
+  textStyles,
+} from "../../theme/tokens";
 import { cardStyles } from "../display/Card";
 
 export interface TextBoxProps extends TextInputProps {
@@ -25,7 +31,9 @@ export function TextBox({
     <View style={styles.container}>
       <TextInput
         aria-invalid={isInvalid}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={getMaxFontScale(
+          StyleSheet.flatten([styles.text, style]),
+        )}
         placeholderTextColor={colors.muted}
         {...props}
         onFocus={(event) => {
@@ -43,6 +51,7 @@ export function TextBox({
           props.multiline && styles.multiline,
           isFocused && cardStyles.selected,
           isInvalid && inputStyles.invalid,
+          isFocused && isInvalid && styles.focusedInvalid,
           style,
         ]}
       />
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
   },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   withIcon: { paddingLeft: 42 },
   multiline: { minHeight: 96, paddingVertical: space.md, verticalAlign: "top" },
   icon: { left: 14, pointerEvents: "none", position: "absolute" },

@@ -1,7 +1,7 @@
 import { countCharacters, sanitizeText } from "@solewright/domain";
 import { useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../display/AppText";
 import { FieldFrame, type FieldTexts } from "./FieldFrame";
 import { TextBox, type TextBoxProps } from "./TextBox";
@@ -9,7 +9,6 @@ import { TextBox, type TextBoxProps } from "./TextBox";
 export interface TextFieldProps extends TextBoxProps, FieldTexts {
   /** Shows a counter. Longer text is kept, never cut. */
   readonly characterLimit?: number;
-  readonly frameStyle?: StyleProp<ViewStyle>;
 }
 
 function CharacterCount({
@@ -38,7 +37,6 @@ export function TextField({
   hint,
   error,
   characterLimit,
-  frameStyle,
   ...props
 }: TextFieldProps): ReactElement {
   const descriptionId = useId();
@@ -48,7 +46,6 @@ export function TextField({
       hint={hint}
       error={error}
       descriptionId={descriptionId}
-      style={frameStyle}
     >
       <TextBox
         aria-label={label}

@@ -1,8 +1,8 @@
 import { normalizeDigits } from "@solewright/domain";
 
-export const DATE_PART_NAMES = ["day", "month", "year"] as const;
+const DATE_PART_NAMES = ["day", "month", "year"] as const;
 export type DatePartName = (typeof DATE_PART_NAMES)[number];
-export type DateParts = Readonly<Record<DatePartName, string>>;
+type DateParts = Readonly<Record<DatePartName, string>>;
 
 export function splitDateParts(value: string): DateParts {
   const [year = "", month = "", day = ""] = value.split("-");

@@ -31,7 +31,7 @@ export function useFormField<Values extends FieldValues, Output>(
     value,
     error: describeValidationError(fieldState.error?.message),
     onChange: field.onChange,
-    // An error under an empty field would shift the layout away from the tap that left it.
+    // Passing through an empty field is not an error until the form is submitted.
     onBlur() {
       if (value !== "") field.onBlur();
     },

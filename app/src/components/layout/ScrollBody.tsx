@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { useImperativeHandle, useRef, type ReactElement } from "react";
+import { Platform, StyleSheet, type ScrollView } from "react-native";
 import { useDevice, type FormScrollViewProps } from "../../core/device";
 import { space } from "../../theme/tokens";
 import { layoutStyles } from "./layout-styles";
+import { ScrollRefContext } from "./scroll-context";
 
 interface ScrollBodyProps extends FormScrollViewProps {
   readonly isFullWidth?: boolean;
@@ -10,23 +11,30 @@ interface ScrollBodyProps extends FormScrollViewProps {
 
 /** Scrolling content with the standard gutter, at a readable width. */
 export function ScrollBody({
+  ref,
   isFullWidth,
   contentContainerStyle,
   ...props
 }: ScrollBodyProps): ReactElement {
   const { FormScrollView } = useDevice().keyboard;
+  const scrollRef = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scrollRef.current!, []);
+
   return (
-    <FormScrollView
-      keyboardShouldPersistTaps="handled"
-      // iOS number pads have no key that closes them.
-      keyboardDismissMode={Platform.OS === "ios" ? "on-drag" : "none"}
-      {...props}
-      contentContainerStyle={[
-        styles.content,
-        !isFullWidth && layoutStyles.readableColumn,
-        contentContainerStyle,
-      ]}
-    />
+    <ScrollRefContext value={scrollRef}>
+      <FormScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        // iOS number pads have no key that closes them.
+        keyboardDismissMode={Platform.OS === "ios" ? "on-drag" : "none"}
+        {...props}
+        contentContainerStyle={[
+          styles.content,
+          !isFullWidth && layoutStyles.readableColumn,
+          contentContainerStyle,
+        ]}
+      />
+    </ScrollRefContext>
   );
 }
 

@@ -8,12 +8,13 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import { colors, metrics, radii, space } from "../../theme/tokens";
+import { colors, radii, space } from "../../theme/tokens";
 import { Button } from "../controls/Button";
 import { AppText } from "../display/AppText";
 import { Entrance } from "../layout/Entrance";
 import { layoutStyles } from "../layout/layout-styles";
 import { Row } from "../layout/Row";
+import { useAnnouncement } from "../states/use-announcement";
 import type { PendingConfirmation } from "./feedback-state";
 
 export function ConfirmationDialog({
@@ -25,11 +26,15 @@ export function ConfirmationDialog({
   resolve,
 }: PendingConfirmation): ReactElement {
   const { t } = useTranslation();
+  // iOS can strand a modal that is dismissed together with the modal beneath it.
+  const isInline = Platform.OS === "ios";
+  useAnnouncement(isInline ? title : undefined);
   useEffect(() => Keyboard.dismiss(), []);
 
   const dialog = (
     <View
       accessibilityViewIsModal
+      onAccessibilityEscape={() => resolve(false)}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <Entrance style={styles.dialog}>
@@ -60,8 +65,7 @@ export function ConfirmationDialog({
     </View>
   );
 
-  // iOS can strand a modal that is dismissed together with the modal beneath it.
-  if (Platform.OS === "ios") return dialog;
+  if (isInline) return dialog;
   return (
     <Modal
       aria-label={title}
@@ -86,7 +90,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderRadius: radii.sheet,
     maxHeight: "85%",
-    maxWidth: metrics.dialogWidth,
+    maxWidth: 400,
     width: "100%",
   },
   content: { gap: space.sm, padding: space.xl },

@@ -1,11 +1,14 @@
-import { useEffect, useId, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { ConfirmationDialog } from "./ConfirmationDialog";
 import { useFeedbackState } from "./feedback-state";
 import { Snackbar } from "./Snackbar";
 
 /** Shows confirmations and snackbars. A native modal hides the root's host, so every overlay mounts its own. */
-export function FeedbackHost(): ReactElement | null {
-  const hostId = useId();
+export function FeedbackHost({
+  hostId = "root",
+}: {
+  readonly hostId?: string;
+}): ReactElement | null {
   const { hostIds, confirmation, snackbar } = useFeedbackState();
 
   useEffect(() => {

@@ -1,4 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useFeedbackState } from "./feedback-state";
@@ -6,7 +12,7 @@ import { FeedbackHost } from "./FeedbackHost";
 
 interface OverlayProps {
   readonly label: string;
-  /** Called on Escape and on Android's back gesture. */
+  /** Called on Escape, Android's back gesture and VoiceOver's escape gesture. */
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
@@ -31,19 +37,27 @@ export function Overlay({
   onClose,
   children,
 }: OverlayProps): ReactElement {
+  const hostId = useId();
+  const isCovered = useFeedbackState(
+    ({ hostIds, confirmation }) =>
+      confirmation !== null || hostIds.slice(0, -1).includes(hostId),
+  );
   useFocusRestoration();
+
   return (
     <Modal
       aria-label={label}
+      // Phones hide a covered modal from screen readers by themselves.
+      aria-hidden={Platform.OS === "web" && isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>
+      <SafeAreaProvider onAccessibilityEscape={onClose}>
         {children}
-        <FeedbackHost />
+        <FeedbackHost hostId={hostId} />
       </SafeAreaProvider>
     </Modal>
   );

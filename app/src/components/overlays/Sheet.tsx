@@ -44,7 +44,7 @@ function SheetPanel({
       <View
         style={[
           styles.container,
-          isWide && styles.centered,
+          isWide && [styles.centered, { marginBottom: insets.bottom }],
           { paddingTop: insets.top + space.lg },
         ]}
       >

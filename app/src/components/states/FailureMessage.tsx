@@ -1,4 +1,5 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "../../core/i18n/error-messages";
@@ -24,7 +25,12 @@ export function FailureMessage({
       title={title ?? t("failure.title")}
       message={describeError(error)}
     >
-      <Button variant="outlined" label={t("retry")} onPress={onRetry} />
+      <Button
+        variant="outlined"
+        icon={RotateCw}
+        label={t("retry")}
+        onPress={onRetry}
+      />
     </StateMessage>
   );
 }
