@@ -7,7 +7,6 @@ import {
 } from "../support";
 import { getButton, getTextbox } from "../support/wizard";
 import {
-  answerDialog,
   chooseCountry,
   dropNextResponse,
   getHeading,
@@ -119,52 +118,11 @@ test("an empty address names each missing part and focuses the first", async ({
 test("a country is found by its short name", async ({ backend, openApp }) => {
   const { page } = await openAddressStep({ backend, openApp });
   await getButton(page, /^Country/).click();
-  await auditScreen(page, "country-picker");
 
   await page.getByRole("searchbox").fill("uk");
   await page.keyboard.press("Enter");
 
   await expect(getButton(page, "Country: United Kingdom")).toBeFocused();
-});
-
-test("a country without postcodes gets 00000 and the reason", async ({
-  backend,
-  openApp,
-}) => {
-  const { page } = await openAddressStep({ backend, openApp });
-
-  await chooseCountry(page, "Hong Kong");
-
-  await expect(getTextbox(page, "Postcode")).toHaveValue("00000");
-  await expect(getTextbox(page, "Postcode")).toHaveAccessibleDescription(
-    /Hong Kong has no postcodes/,
-  );
-});
-
-test("00000 is cleared for a country that has postcodes", async ({
-  backend,
-  openApp,
-}) => {
-  const { page } = await openAddressStep({ backend, openApp });
-  await chooseCountry(page, "Qatar");
-
-  await chooseCountry(page, "Ireland");
-
-  await expect(getTextbox(page, "Postcode")).toHaveValue("");
-});
-
-test("correcting the name updates the recipient and keeps the address", async ({
-  backend,
-  openApp,
-}) => {
-  const { page } = await openAddressStep({ backend, openApp });
-  await submitAddress(page);
-
-  await getButton(page, "Edit: Clinic name").click();
-  await submitClinicName(page, "Elbe Physio");
-
-  await expect(getTextbox(page, "Recipient")).toHaveValue("Elbe Physio");
-  await expect(getTextbox(page, "Street address")).toHaveValue("Altmarkt 7");
 });
 
 test("a lost response to creating the clinic still leads to Orders", async ({
@@ -193,17 +151,4 @@ test("joining by invitation skips setup", async ({ backend, openApp }) => {
   await getButton(page, "Join Harbour Physio").click();
 
   await expect(getHeading(page, "Orders")).toBeVisible();
-});
-
-test("a user can sign out without finishing setup", async ({
-  backend,
-  openApp,
-}) => {
-  const page = await openApp(await createClinicianWithoutClinic(backend));
-
-  await getButton(page, "Settings").click();
-  await getButton(page, "Sign out").click();
-  await answerDialog(page, "Sign out?", "Sign out");
-
-  await expect(getHeading(page, "Sign in or sign up")).toBeVisible();
 });

@@ -29,7 +29,7 @@ test("a text is removed after a confirmation", async ({ backend, openApp }) => {
   await clinician.api.savePrescriptionText({ id: randomUUID(), text: TEXT });
   const page = await openApp(clinician, TEXTS_PAGE);
 
-  await getButton(page, "Remove text").click();
+  await getButton(page, /^Remove saved text/).click();
   await answerDialog(page, "Remove this text?", "Remove");
 
   await expect(getHeading(page, "No saved texts yet")).toBeVisible();

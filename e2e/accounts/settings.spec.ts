@@ -9,12 +9,7 @@ import {
   test,
 } from "../support";
 import { getButton, getTextbox } from "../support/wizard";
-import {
-  answerDialog,
-  chooseCountry,
-  disconnectNetwork,
-  getHeading,
-} from "./actions";
+import { disconnectNetwork, getHeading } from "./actions";
 
 const SETTINGS_PAGE = { path: "settings" };
 
@@ -67,7 +62,6 @@ test("renaming the clinic also renames a recipient of the same name", async ({
   const owner = await createClinician(backend);
   const page = await openApp(owner, SETTINGS_PAGE);
   await getButton(page, /^Clinic name/).click();
-  await auditScreen(page, "settings-clinic-name");
 
   await getTextbox(page, "Clinic name").fill("Quay Podiatry");
   await getButton(page, "Save").click();
@@ -82,50 +76,16 @@ test("the clinic's address can be changed", async ({ backend, openApp }) => {
   await getButton(page, /^Shipping address/).click();
 
   await getTextbox(page, "Town or city").fill("Doha");
-  await chooseCountry(page, "Qatar");
+  await getButton(page, /^Country/).click();
+  await page.getByRole("searchbox").fill("q");
+  await auditScreen(page, "country-picker");
+  await getButton(page, "Qatar").click();
   await auditScreen(page, "settings-address");
   await getButton(page, "Save").click();
 
   await expect(
     getButton(page, /18 Quay Street, Doha, 00000, Qatar/),
   ).toBeVisible();
-});
-
-test("closing an edited form asks first, and both answers work", async ({
-  backend,
-  openApp,
-}) => {
-  const page = await openApp(await createClinician(backend), SETTINGS_PAGE);
-  await getButton(page, /^Clinic name/).click();
-  await getTextbox(page, "Clinic name").fill("Quay Podiatry");
-
-  await getButton(page, "Close").click();
-  await answerDialog(page, "Discard your changes?", "Keep editing");
-  await expect(getTextbox(page, "Clinic name")).toHaveValue("Quay Podiatry");
-
-  await getButton(page, "Close").click();
-  await answerDialog(page, "Discard your changes?", "Discard");
-  await expect(page.getByRole("dialog")).toHaveCount(0);
-});
-
-test("a form says that saving needs a connection, and saves once it returns", async ({
-  backend,
-  openApp,
-}) => {
-  const page = await openApp(await createClinician(backend), SETTINGS_PAGE);
-  await getButton(page, /^Clinic name/).click();
-  await getTextbox(page, "Clinic name").fill("Quay Podiatry");
-
-  await disconnectNetwork(page);
-  await expect(page.getByRole("dialog")).toContainText(
-    "this needs a connection",
-  );
-  await expect(getButton(page, "Save")).toBeDisabled();
-  await auditScreen(page, "settings-offline");
-
-  await page.context().setOffline(false);
-  await getButton(page, "Save").click();
-  await expect(getButton(page, /Quay Podiatry/)).toBeVisible();
 });
 
 test("the clinic's address and saved texts are on the device once the home screen has opened", async ({

@@ -4,6 +4,7 @@ export {
   ClinicNameSheet,
 } from "./components/clinic-sheets";
 export { ReceivedInvitations } from "./components/received-invitations";
+export { RemoveTextButton } from "./components/remove-text-button";
 export { useAddressForm } from "./hooks/use-address-form";
 export { useClinic, useUpdateClinic } from "./hooks/use-clinic";
 export {

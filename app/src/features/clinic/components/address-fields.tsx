@@ -72,12 +72,7 @@ export function AddressFields({
     [form, onChange],
   );
 
-  function focusCountry(): void {
-    Keyboard.dismiss();
-    form.setFocus("country");
-  }
-
-  function bindNextField(name: TextFieldName): TextInputProps {
+  function bindNextField(name: keyof Address): TextInputProps {
     return bindEnterKey("next", () => form.setFocus(name));
   }
 
@@ -115,9 +110,7 @@ export function AddressFields({
       {renderTextField("city", bindNextField("region"))}
       {renderTextField(
         "region",
-        country
-          ? bindNextField("postcode")
-          : bindEnterKey("next", focusCountry),
+        bindNextField(country ? "postcode" : "country"),
       )}
       <CountryField form={form} />
       {renderTextField(

@@ -1,21 +1,7 @@
-import { yupResolver } from "@hookform/resolvers/yup";
-import { clinicSchema, type Clinic } from "@solewright/domain";
 import type { ReactElement } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormTextField, type TextBoxProps } from "../../../components";
-
-export type ClinicNameForm = UseFormReturn<Pick<Clinic, "name">>;
-
-const nameSchema = clinicSchema.pick(["name"]);
-
-export function useClinicNameForm(name: string): ClinicNameForm {
-  return useForm<Pick<Clinic, "name">>({
-    resolver: yupResolver(nameSchema),
-    mode: "onTouched",
-    defaultValues: { name },
-  });
-}
+import type { ClinicNameForm } from "../hooks/use-clinic-name-form";
 
 export function ClinicNameField({
   form,

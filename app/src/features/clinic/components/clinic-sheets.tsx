@@ -9,8 +9,9 @@ import {
 } from "../../../components";
 import { useAddressForm } from "../hooks/use-address-form";
 import { useUpdateClinic } from "../hooks/use-clinic";
+import { useClinicNameForm } from "../hooks/use-clinic-name-form";
 import { AddressFields } from "./address-fields";
-import { ClinicNameField, useClinicNameForm } from "./clinic-name-field";
+import { ClinicNameField } from "./clinic-name-field";
 
 interface ClinicSheetProps {
   readonly clinic: Clinic;

@@ -3,11 +3,11 @@ import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  AppText,
   bindEnterKey,
   Button,
   IconButton,
   layoutStyles,
+  PageHeading,
   PageLayout,
   ScrollBody,
   StepProgress,
@@ -72,10 +72,10 @@ export function ClinicSetupScreen({
     >
       <ScrollBody key={step}>
         {step === "name" && <ReceivedInvitations />}
-        <AppText variant="title" headingLevel={2}>
-          {t(`setup.${step}.heading`)}
-        </AppText>
-        <AppText color="muted">{t(`setup.${step}.description`)}</AppText>
+        <PageHeading
+          title={t(`setup.${step}.heading`)}
+          description={t(`setup.${step}.description`)}
+        />
         {step === "name" && (
           <>
             <ClinicNameField

@@ -1,7 +1,6 @@
 import type { PrescriptionText } from "@solewright/domain";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,7 +8,6 @@ import {
   AppText,
   Button,
   cardStyles,
-  IconButton,
   layoutStyles,
   PageLayout,
   QueryContent,
@@ -17,42 +15,21 @@ import {
   ScrollBody,
   StateMessage,
   TopBar,
-  useServerAction,
 } from "../../../components";
 import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import type { RootScreenProps } from "../../../core/routes";
 import { space } from "../../../theme/tokens";
 import { PrescriptionTextSheet } from "../components/prescription-text-sheet";
-import {
-  usePrescriptionTexts,
-  useRemovePrescriptionText,
-} from "../hooks/use-prescription-texts";
+import { RemoveTextButton } from "../components/remove-text-button";
+import { usePrescriptionTexts } from "../hooks/use-prescription-texts";
 
 function SavedTextCard({ id, text }: PrescriptionText): ReactElement {
-  const { t } = useTranslation(["clinic", "common"]);
-  const removal = useRemovePrescriptionText();
-  const { isBusy, runTask } = useServerAction();
-
-  function removeText(): void {
-    runTask(() => removal.mutateAsync(id), {
-      title: t("texts.removeTitle"),
-      message: t("texts.removeMessage"),
-      confirmLabel: t("common:remove"),
-      isDestructive: true,
-    });
-  }
-
   return (
     <Row style={[cardStyles.surface, styles.card]}>
       <AppText selectable style={styles.text}>
         {text}
       </AppText>
-      <IconButton
-        icon={Trash}
-        label={t("texts.remove")}
-        disabled={isBusy}
-        onPress={removeText}
-      />
+      <RemoveTextButton id={id} text={text} />
     </Row>
   );
 }

@@ -4,17 +4,13 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Button,
+  FormSheet,
   IconHeading,
-  layoutStyles,
   requestConfirmation,
-  Sheet,
-  SubmissionNotice,
   TextButton,
 } from "../../../components";
 import { useAppServices } from "../../../core/app-services";
 import { useCurrentUser, useSession } from "../../../core/auth/use-session";
-import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import { describeError } from "../../../core/i18n/error-messages";
 import { useOpenPrivacyPage } from "../../sign-in";
 import { useUnsentWorkWarning } from "../hooks/use-unsent-work-warning";
@@ -28,7 +24,6 @@ export function AccountDeletionSheet({
   const { sessions } = useAppServices();
   const { api } = useSession();
   const { role } = useCurrentUser();
-  const isOnline = useIsOnline();
   const openPrivacyPage = useOpenPrivacyPage();
   const unsentWorkWarning = useUnsentWorkWarning();
   const deletion = useMutation({
@@ -47,27 +42,19 @@ export function AccountDeletionSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t("deletion.action")}
+      saveLabel={t("deletion.submit")}
+      isDestructive
+      submission={{
+        submitForm: () => void deleteIfConfirmed(),
+        isSubmitting: deletion.isPending,
+        isDirty: false,
+        failureMessage: deletion.isError
+          ? describeError(deletion.error)
+          : undefined,
+      }}
       onClose={onClose}
-      footer={
-        <>
-          <SubmissionNotice
-            isOffline={!isOnline}
-            failureMessage={
-              deletion.isError ? describeError(deletion.error) : undefined
-            }
-          />
-          <Button
-            variant="filledDanger"
-            label={t("deletion.submit")}
-            disabled={!isOnline}
-            isBusy={deletion.isPending}
-            onPress={() => void deleteIfConfirmed()}
-            style={layoutStyles.grow}
-          />
-        </>
-      }
     >
       <IconHeading
         icon={Trash}
@@ -86,6 +73,6 @@ export function AccountDeletionSheet({
         label={t("signIn:consent.readPrivacy")}
         onPress={openPrivacyPage}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

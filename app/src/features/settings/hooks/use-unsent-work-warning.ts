@@ -4,13 +4,16 @@ import { useUnsentWork } from "../../../core/sync/use-unsent-work";
 /** Names the work that ending the session would delete. Undefined when there is none. */
 export function useUnsentWorkWarning(): string | undefined {
   const { t } = useTranslation("settings");
-  const { draftCount, outboxCount } = useUnsentWork();
-  const drafts = t("unsent.drafts", { count: draftCount });
-  const updates = t("unsent.updates", { count: outboxCount });
+  const { draftCount, patientCount, outboxCount } = useUnsentWork();
+  const items = [
+    draftCount > 0 && t("unsent.drafts", { count: draftCount }),
+    patientCount > 0 && t("unsent.patients", { count: patientCount }),
+    outboxCount > 0 && t("unsent.updates", { count: outboxCount }),
+  ].filter((item) => item !== false);
 
-  if (draftCount > 0 && outboxCount > 0)
-    return t("unsent.warningForBoth", { drafts, updates });
-  if (draftCount > 0) return t("unsent.warning", { work: drafts });
-  if (outboxCount > 0) return t("unsent.warning", { work: updates });
-  return undefined;
+  const start = items.slice(0, -1).join(", ");
+  const end = items.at(-1);
+  if (end === undefined) return undefined;
+  const work = start === "" ? end : t("unsent.list", { start, end });
+  return t("unsent.warning", { work });
 }

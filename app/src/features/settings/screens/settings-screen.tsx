@@ -29,6 +29,8 @@ export function SettingsScreen({
   navigation,
 }: RootScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation(["settings", "common"]);
+  // The team's screens have no route until the user has consented.
+  const hasConsented = !navigation.getState().routeNames.includes("Consent");
   return (
     <PageLayout
       header={
@@ -40,7 +42,7 @@ export function SettingsScreen({
     >
       <ScrollBody>
         <ProfileCard />
-        <MembershipSettings />
+        {hasConsented && <MembershipSettings />}
         <AboutGroup />
         <AccountGroup />
         <View style={styles.footer}>

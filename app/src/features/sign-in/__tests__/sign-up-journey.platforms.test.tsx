@@ -85,6 +85,14 @@ test("the code step survives the app being killed", async () => {
   ).toBeOnTheScreen();
 });
 
+test("changing the address starts from the one that was typed", async () => {
+  await requestCode(createSignedOutPhone());
+
+  await pressControl("Use a different e-mail");
+
+  expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
+});
+
 test("Android's back button returns from the code to the typed address", async () => {
   const pressBackButton = mockAndroidBackButton();
   await requestCode(createSignedOutPhone());

@@ -50,16 +50,11 @@ function FadingFoot({ height }: { readonly height: number }): ReactElement {
   );
 }
 
-/** Its tracking and scale limit keep the word on one line with large text. */
+/** Its tracking keeps the word on one line with large text. */
 function Wordmark(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppText
-      variant="display"
-      color="onDark"
-      maxFontSizeMultiplier={1.5}
-      style={styles.wordmark}
-    >
+    <AppText variant="display" color="onDark" style={styles.wordmark}>
       {t("appName")}
     </AppText>
   );

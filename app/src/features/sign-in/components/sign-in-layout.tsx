@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StatusBar, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
-  AppText,
   layoutStyles,
   OfflineBanner,
+  PageHeading,
   ScrollBody,
   useIsWide,
 } from "../../../components";
@@ -69,12 +69,11 @@ export function SignInLayout({
               isWide && styles.centered,
             ]}
           >
-            <View style={styles.heading}>
-              <AppText variant="title" headingLevel={1}>
-                {title}
-              </AppText>
-              <AppText color="muted">{description}</AppText>
-            </View>
+            <PageHeading
+              headingLevel={1}
+              title={title}
+              description={description}
+            />
             {children}
           </View>
           <View style={styles.column}>{footer}</View>
@@ -98,5 +97,4 @@ const styles = StyleSheet.create({
   },
   form: { gap: space.lg, paddingVertical: space.xl },
   centered: { justifyContent: "center" },
-  heading: { gap: space.sm },
 });
