@@ -1,7 +1,15 @@
+import type { BrowserContext, Page } from "@playwright/test";
+import type { BackendDriver } from "../../dev/backends/backend-driver";
 import { signInByApi } from "./accounts";
 
+type WebBackend = BackendDriver & { readonly url: string };
+
 /** Gives the page's browser a sign-in of its own, without going through the sign-in screens. */
-export async function storeCredentials(page, backend, { email }) {
+export async function storeCredentials(
+  page: Page,
+  backend: WebBackend,
+  { email }: { readonly email: string },
+): Promise<void> {
   const { device } = await signInByApi(backend, email);
   await page.goto(`${backend.url}/health`);
   await page.evaluate(
@@ -24,7 +32,11 @@ export async function storeCredentials(page, backend, { email }) {
 }
 
 /** Collects console errors, uncaught exceptions and requests to any host but the backend. */
-export function collectBrowserProblems(context, backend, problems = []) {
+export function collectBrowserProblems(
+  context: BrowserContext,
+  backend: WebBackend,
+  problems: unknown[] = [],
+): unknown[] {
   const { hostname } = new URL(backend.url);
   context.on("weberror", (webError) => problems.push(webError.error().stack));
   context.on("console", (message) => {
@@ -38,7 +50,7 @@ export function collectBrowserProblems(context, backend, problems = []) {
   context.on("request", (request) => {
     const url = new URL(request.url());
     if (url.protocol.startsWith("http") && url.hostname !== hostname)
-      problems.push(`Request to ${url}`);
+      problems.push(`Request to ${url.href}`);
   });
   return problems;
 }

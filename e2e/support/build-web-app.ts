@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 /** Builds the production browser app into a directory of its own, named in `E2E_WEB_DIRECTORY`. */
-export default function buildWebApp() {
+export default function buildWebApp(): () => void {
   const webDirectory = mkdtempSync(path.join(tmpdir(), "solewright-web-"));
   execFileSync(
     "npm",

@@ -1,6 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { GUIDED_SLOTS } from "@solewright/domain";
-import { uploadFile as uploadBlob } from "../../dev/backends/accounts";
+import {
+  GUIDED_SLOTS,
+  type DraftInput,
+  type DraftMediaKind,
+  type Media,
+  type Order,
+  type Patient,
+  type PatientFields,
+} from "@solewright/domain";
+import {
+  uploadFile as uploadBlob,
+  type Account,
+} from "../../dev/backends/accounts";
 import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
 import { CLINIC_ADDRESS } from "./accounts";
 
@@ -11,36 +22,55 @@ const HOME_ADDRESS = {
   country: "IE",
 };
 
-export function addPatient({ api }, fields = {}) {
+interface OrderOptions extends Partial<DraftInput> {
+  readonly patientName?: string;
+  readonly files?: Partial<Record<DraftMediaKind, Buffer>>;
+}
+
+export function addPatient(
+  { api }: Account,
+  fields: Partial<PatientFields> = {},
+): Promise<Patient> {
   return api.savePatient(randomUUID(), {
     fullName: "Maya Okafor",
     dateOfBirth: "1984-03-12",
+    phone: null,
+    email: null,
+    address: null,
     ...fields,
   });
 }
 
-export function uploadFile(account, orderId, bytes, fields) {
-  return uploadBlob(account, orderId, new Blob([bytes]), fields);
+export function uploadFile(
+  account: Account,
+  orderId: string,
+  bytes: Buffer,
+  fields: Parameters<typeof uploadBlob>[3],
+): Promise<Media> {
+  return uploadBlob(account, orderId, new Blob([Buffer.from(bytes)]), fields);
 }
 
-async function getOrderPatient(account, fullName) {
+async function getOrderPatient(
+  account: Account,
+  fullName: string,
+): Promise<Patient> {
   if (account.user.role !== "patient") return addPatient(account, { fullName });
   return (await account.api.listPatients({})).items[0];
 }
 
 /** Submits a complete order through the API. `files` adds or replaces file bytes by kind. */
 export async function placeOrder(
-  account,
+  account: Account,
   {
     patientName = "Maya Okafor",
-    patientId = undefined,
+    patientId,
     files = {},
     ...fields
-  } = {},
-) {
+  }: OrderOptions = {},
+): Promise<Order> {
   const { api, user } = account;
   const orderId = randomUUID();
-  const shipping =
+  const shipping: Partial<DraftInput> =
     user.role === "patient"
       ? {
           shipTo: "patient",
@@ -59,7 +89,10 @@ export async function placeOrder(
     ...shipping,
     ...fields,
   });
-  const kinds = new Set([...GUIDED_SLOTS, ...Object.keys(files)]);
+  const kinds = new Set([
+    ...GUIDED_SLOTS,
+    ...(Object.keys(files) as DraftMediaKind[]),
+  ]);
   await Promise.all(
     [...kinds].map(async (kind) =>
       uploadFile(
