@@ -26,6 +26,7 @@ export const VALIDATION_MESSAGES = {
   countryRequired: "Choose the country.",
   photoRequired: "This photo is missing.",
   shoeSizeRequired: "Enter the shoe size.",
+  shoeSizeNotNumeric: "Enter the size as a number, like 42 or 8.5.",
   shoeSizeRangeEU: describeSizeRange("EU"),
   shoeSizeRangeUK: describeSizeRange("UK"),
   shoeSizeRangeUS: describeSizeRange("US"),
