@@ -6,20 +6,21 @@ import {
 } from "@solewright/domain";
 import { Router } from "express";
 import type { Context } from "../context";
+import { toNetworkKey } from "../rate-limits/network-key";
 import { sendSignInCode, verifySignInCode } from "./code-service";
 import { endSession, refreshSession } from "./session-service";
 
 export function createAuthRouter(context: Context): Router {
   const router = Router();
 
-  router.use("/auth", async ({ ip = "" }, _response, next) => {
-    await context.rateLimiter.consume("authRequestsPerIp", ip);
+  router.use("/auth", async ({ ip }, _response, next) => {
+    await context.rateLimiter.consume("authRequestsPerIp", toNetworkKey(ip));
     next();
   });
 
-  router.post("/auth/code", async ({ body, ip = "" }, response) => {
+  router.post("/auth/code", async ({ body, ip }, response) => {
     const { email } = parseInput(emailInputSchema, body);
-    await sendSignInCode(context, email, ip);
+    await sendSignInCode(context, email, toNetworkKey(ip));
     response.sendStatus(204);
   });
 

@@ -83,6 +83,45 @@ test("limits codes by the IP address that the proxy reports, not one that the cl
   );
 });
 
+test.each([
+  ["2001:db8:0:1::1", "2001:DB8:0:1:ffff::2", 429],
+  ["2001:db8:0:2::1", "2001:db8:0:3::1", 204],
+  ["203.0.113.20", "::ffff:203.0.113.20", 429],
+  ["::ffff:203.0.113.21", "::ffff:203.0.113.22", 204],
+])(
+  "after %s has used its limit, %s gets %i",
+  async (firstAddress, secondAddress, expectedStatus) => {
+    const { url } = await startBehindProxy(allowOnce("codesPerIp"));
+    await requestCodeFrom(url, generateEmail(), firstAddress).expect(204);
+
+    await requestCodeFrom(url, generateEmail(), secondAddress).expect(
+      expectedStatus,
+    );
+  },
+);
+
+test("instances that reserve writes in batches share one limit", async () => {
+  const rateLimits = {
+    ...RATE_LIMITS,
+    writesPerUser: { maxCount: 10, windowSeconds: 3600, batchSize: 5 },
+  };
+  const instances = [
+    await server.startInstance({ rateLimits }),
+    await server.startInstance({ rateLimits }),
+  ];
+  const { accessToken } = await createPatientAccount(server);
+
+  const responses = await Promise.all(
+    Array.from({ length: 30 }, (_, index) =>
+      createClient(instances[index % 2].url, accessToken)
+        .patch("/me")
+        .send({ displayName: "One" }),
+    ),
+  );
+
+  expect(responses.filter(({ ok }) => ok)).toHaveLength(10);
+});
+
 test("requests that fail in a mail outage do not use up the limit", async () => {
   const email = generateEmail();
   await server.withMailOutage(() =>
