@@ -3,6 +3,7 @@ import { systemClock, type Dependencies } from "../server/src/context";
 import { createPool } from "../server/src/db/pool";
 import { createLogger } from "../server/src/logger";
 import { createSmtpMailer } from "../server/src/mail/mailer";
+import { convertPhoto } from "../server/src/media/images";
 import { openMediaStore } from "../server/src/media/media-store";
 import {
   RATE_LIMITS,
@@ -23,7 +24,7 @@ const WIDE_RATE_LIMITS = Object.fromEntries(
 
 export interface LocalServerOptions
   extends
-    Partial<Omit<Dependencies, "pool">>,
+    Partial<Omit<Dependencies, "pool" | "convertPhoto">>,
     Partial<Omit<ServerSettings, "host">> {
   /** A migrated database. */
   readonly databaseUrl: string;
@@ -52,6 +53,7 @@ export async function startLocalServer({
     pool,
     mailer,
     mediaStore: mediaStore ?? (await openMediaStore(mediaDirectory)),
+    convertPhoto,
     clock,
     logger,
     settings: {

@@ -1,10 +1,12 @@
 import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
+const [outputDirectory = "dist"] = process.argv.slice(2);
+
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ["src/main.ts", "src/invite.ts"],
-  outdir: "dist",
+  entryPoints: ["src/main.ts", "src/invite.ts", "src/convert-photo.ts"],
+  outdir: outputDirectory,
   bundle: true,
   platform: "node",
   format: "esm",

@@ -15,6 +15,8 @@ export interface Dependencies {
   readonly pool: Pool;
   readonly mailer: Mailer;
   readonly mediaStore: MediaStore;
+  /** Resolves to the image at `path` as a clean JPEG, or to undefined if it is damaged. */
+  readonly convertPhoto: (path: string) => Promise<Buffer | undefined>;
   readonly clock: Clock;
   readonly logger: Logger;
 }

@@ -4,6 +4,7 @@ import { createPool } from "./db/pool";
 import { exitWithError } from "./exit-with-error";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mail/mailer";
+import { convertPhotoInChildProcess } from "./media/conversion-process";
 import { openMediaStore } from "./media/media-store";
 import { readSettings } from "./settings/read-settings";
 import { startServer } from "./start-server";
@@ -28,6 +29,7 @@ async function runServer(): Promise<void> {
     pool,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     mediaStore: await openMediaStore(settings.mediaDirectory),
+    convertPhoto: convertPhotoInChildProcess,
     clock: systemClock,
     logger,
     settings: settings.server,

@@ -7,3 +7,8 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
 export const WEB_BUILD_DIRECTORY = fileURLToPath(
   new URL("../../app/dist", import.meta.url),
 );
+
+/** Exists in dist/ only. */
+export const CONVERSION_ENTRY_PATH = fileURLToPath(
+  new URL("convert-photo.js", import.meta.url),
+);

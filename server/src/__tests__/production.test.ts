@@ -1,5 +1,7 @@
 import { execFile, spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import { mkdir, mkdtemp, rm, symlink } from "node:fs/promises";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import {
@@ -8,6 +10,8 @@ import {
   generateEmail,
   type Account,
 } from "./support/accounts";
+import { expectRefusal } from "./support/assertions";
+import { createImage } from "./support/files";
 import {
   createDraft,
   createPatientRecord,
@@ -24,6 +28,7 @@ import { waitUntil } from "./support/wait-until";
 const SERVER_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
 
 const server = setUpTestServer();
+let installDirectory: string;
 let clinician: Account;
 let child: ChildProcess | undefined;
 
@@ -48,14 +53,14 @@ function runNode(
   env: NodeJS.ProcessEnv = getEnvironment(),
 ) {
   return promisify(execFile)(process.execPath, commandArguments, {
-    cwd: SERVER_DIRECTORY,
+    cwd: installDirectory,
     env,
   });
 }
 
 async function startProcess() {
   const serverProcess = spawn(process.execPath, ["dist/main.js"], {
-    cwd: SERVER_DIRECTORY,
+    cwd: installDirectory,
     env: getEnvironment(),
     stdio: ["ignore", "pipe", "inherit"],
   });
@@ -70,14 +75,36 @@ async function startProcess() {
   return { serverProcess, url, waitForLog, exit: once(serverProcess, "exit") };
 }
 
+function connectClinician(url: string) {
+  const api = createClient(url, clinician.accessToken);
+  return { ...clinician, api: api.set("X-Forwarded-Proto", "https") };
+}
+
+/** Leaves server/dist alone, but stays below server/ so that packages resolve. */
+async function buildPrivateCopy() {
+  const cacheDirectory = path.join(SERVER_DIRECTORY, ".cache");
+  await mkdir(cacheDirectory, { recursive: true });
+  installDirectory = await mkdtemp(path.join(cacheDirectory, "production-"));
+  await symlink(
+    path.join(SERVER_DIRECTORY, "migrations"),
+    path.join(installDirectory, "migrations"),
+  );
+  await runNode([
+    path.join(SERVER_DIRECTORY, "build.js"),
+    path.join(installDirectory, "dist"),
+  ]);
+}
+
 beforeAll(async () => {
-  await runNode(["build.js"]);
+  await buildPrivateCopy();
   clinician = await createClinician(server);
 });
 
 afterEach(() => {
   child?.kill("SIGKILL");
 });
+
+afterAll(() => rm(installDirectory, { recursive: true }));
 
 test("invalid settings stop the start without a stack trace", async () => {
   const { code, stderr } = await runNode(["dist/main.js"], {}).catch(
@@ -101,13 +128,7 @@ test("the invite command mails a lab invitation", async () => {
 
 test("a server in Auckland keeps a date of birth unchanged", async () => {
   const { url } = await startProcess();
-  const account = {
-    ...clinician,
-    api: createClient(url, clinician.accessToken).set(
-      "X-Forwarded-Proto",
-      "https",
-    ),
-  };
+  const account = connectClinician(url);
   const patient = await createPatientRecord(account, {
     dateOfBirth: "1980-03-01",
   });
@@ -118,6 +139,31 @@ test("a server in Auckland keeps a date of birth unchanged", async () => {
   await account.api
     .get(`/orders/${order.id}/ticket.html`)
     .expect(/born 1 Mar 1980/);
+});
+
+test("the conversion process turns a PNG into a JPEG", async () => {
+  const account = connectClinician((await startProcess()).url);
+  const { id } = await createDraft(account);
+  const png = await createImage(3000, 1500).png().toBuffer();
+
+  const { body: media } = await uploadFile(account, id, {}, png).expect(201);
+
+  expect(media).toMatchObject({
+    mime: "image/jpeg",
+    width: 2048,
+    height: 1024,
+  });
+});
+
+test("an image that the conversion process cannot decode is refused as damaged", async () => {
+  const account = connectClinician((await startProcess()).url);
+  const { id } = await createDraft(account);
+  const photo = await createImage(900, 1200).jpeg().toBuffer();
+
+  await expectRefusal(
+    uploadFile(account, id, {}, photo.subarray(0, photo.length / 2)),
+    "file_damaged",
+  );
 });
 
 test("SIGTERM lets an upload in flight finish, then exits with 0", async () => {

@@ -3,72 +3,38 @@ import {
   PHOTO_JPEG_QUALITY,
   PHOTO_LONG_EDGE_PX,
 } from "@solewright/domain";
-import exifr from "exifr";
 import pLimit from "p-limit";
-import sharp, {
-  type Metadata,
-  type OutputInfo,
-  type SharpOptions,
-} from "sharp";
+import sharp, { type Metadata, type SharpOptions } from "sharp";
 
 const THUMBNAIL_LONG_EDGE_PX = 480;
-const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
-const EXIF_HEADER = "Exif\0\0";
+
+/** sharp decodes neither HEIC nor BMP. The app converts them before it uploads. */
+const LOADERS_BY_MIME = {
+  "image/jpeg": "VipsForeignLoadJpeg",
+  "image/png": "VipsForeignLoadPng",
+  "image/webp": "VipsForeignLoadWebp",
+  "image/avif": "VipsForeignLoadHeif",
+  "image/tiff": "VipsForeignLoadTiff",
+  "image/gif": "VipsForeignLoadNsgif",
+};
 
 // The cache would keep deleted files open, and no image is decoded twice.
 sharp.cache(false);
-sharp.block({ operation: ["VipsForeignLoadSvg"] });
+sharp.block({ operation: ["VipsForeignLoad"] });
+sharp.unblock({ operation: Object.values(LOADERS_BY_MIME) });
 
-// Converting a large image takes tens of megabytes, and is rare because the app
-// sends clean JPEGs. Together, these limits leave a worker thread for file access.
 sharp.concurrency(1);
-const limitConversions = pLimit(1);
+
+/** Leaves worker threads free for file access. */
 const limitThumbnails = pLimit(2);
 
-interface EncodedJpeg {
-  readonly data: Buffer;
-  readonly info: OutputInfo;
+export function isDecodableMime(mime: string): boolean {
+  return mime in LOADERS_BY_MIME;
 }
 
-/** Reads the header only. */
-export function readImageMetadata(path: string): Promise<Metadata> {
-  return sharp(path, { failOn: "error", limitInputPixels: false }).metadata();
-}
-
-/** An EXIF block that cannot be parsed counts as holding a location. */
-async function mayHoldLocation(exif: Buffer): Promise<boolean> {
-  try {
-    return (await exifr.gps(exif.subarray(EXIF_HEADER.length))) !== undefined;
-  } catch {
-    return true;
-  }
-}
-
-/** True for a JPEG as the app makes it, which is stored without being decoded. */
-export async function isCleanJpeg(
-  metadata: Metadata,
-  trailingBytes: Buffer,
-): Promise<boolean> {
-  const {
-    format,
-    space,
-    width,
-    height,
-    orientation = 1,
-    exif,
-    xmp,
-    iptc,
-  } = metadata;
-  return (
-    format === "jpeg" &&
-    space === "srgb" &&
-    orientation === 1 &&
-    Math.max(width, height) <= PHOTO_LONG_EDGE_PX &&
-    trailingBytes.equals(JPEG_END_MARKER) &&
-    !xmp &&
-    !iptc &&
-    !(exif && (await mayHoldLocation(exif)))
-  );
+/** Reads the header only. `source` is a path, or bytes that hold the whole header. */
+export function readImageMetadata(source: string | Buffer): Promise<Metadata> {
+  return sharp(source, { failOn: "error", limitInputPixels: false }).metadata();
 }
 
 /** The result is upright, sRGB, flattened on white, never enlarged and free of metadata. */
@@ -76,7 +42,7 @@ function encodeJpeg(
   path: string,
   longEdgePx: number,
   failOn: SharpOptions["failOn"],
-): Promise<EncodedJpeg> {
+): Promise<Buffer> {
   // Optimised coding would hold the whole image in memory.
   const jpegOptions = {
     quality: PHOTO_JPEG_QUALITY * 100,
@@ -87,16 +53,19 @@ function encodeJpeg(
     .resize(longEdgePx, longEdgePx, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg(jpegOptions)
-    .toBuffer({ resolveWithObject: true });
+    .toBuffer();
 }
 
-/** Tolerates decoder warnings, which intact photos from some phones raise. */
-export function encodePhoto(path: string): Promise<EncodedJpeg> {
-  return limitConversions(() => encodeJpeg(path, PHOTO_LONG_EDGE_PX, "error"));
+/**
+ * Resolves to undefined for a damaged image. Tolerates decoder warnings, which
+ * intact photos from some phones raise.
+ */
+export function convertPhoto(path: string): Promise<Buffer | undefined> {
+  return encodeJpeg(path, PHOTO_LONG_EDGE_PX, "error").catch(() => undefined);
 }
 
 /** Tolerates damaged pixel data, as the viewers of the stored original do. */
-export function encodeThumbnail(path: string): Promise<EncodedJpeg> {
+export function encodeThumbnail(path: string): Promise<Buffer> {
   return limitThumbnails(() =>
     encodeJpeg(path, THUMBNAIL_LONG_EDGE_PX, "none"),
   );

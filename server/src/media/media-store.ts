@@ -12,6 +12,13 @@ import {
 import path from "node:path";
 import type { Writable } from "node:stream";
 
+const WRITE_OPTIONS = {
+  flush: true,
+  mode: 0o600,
+  // Lets several socket reads share one write call.
+  highWaterMark: 256 * 1024,
+};
+
 /** A file being written. It gets a storage key only when it is complete. */
 export interface TemporaryFile {
   readonly path: string;
@@ -40,7 +47,7 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   if (error.code !== "ENOENT") throw error;
 }
 
-/** A rename survives a power cut only after its directory has been synced. */
+/** A new directory entry survives a power cut only after its directory has been synced. */
 async function syncDirectory(directory: string): Promise<void> {
   const handle = await open(directory);
   try {
@@ -48,6 +55,28 @@ async function syncDirectory(directory: string): Promise<void> {
   } finally {
     await handle.close();
   }
+}
+
+/** Syncs the parent of every directory that it creates. */
+async function createDirectory(directory: string): Promise<void> {
+  const firstCreated = await mkdir(directory, { recursive: true, mode: 0o700 });
+  let created = directory;
+  while (firstCreated && created.startsWith(firstCreated)) {
+    created = path.dirname(created);
+    await syncDirectory(created);
+  }
+}
+
+async function moveFile(sourcePath: string, targetPath: string): Promise<void> {
+  const directory = path.dirname(targetPath);
+  try {
+    await rename(sourcePath, targetPath);
+  } catch (error) {
+    ignoreMissingFile(error as NodeJS.ErrnoException);
+    await createDirectory(directory);
+    await rename(sourcePath, targetPath);
+  }
+  await syncDirectory(directory);
 }
 
 export async function openMediaStore(
@@ -64,14 +93,8 @@ export async function openMediaStore(
     const temporaryPath = path.join(temporaryDirectory, randomUUID());
     return {
       path: temporaryPath,
-      createWriteStream: () =>
-        createWriteStream(temporaryPath, { flush: true, mode: 0o600 }),
-      async commit(storageKey) {
-        const directory = path.dirname(getPath(storageKey));
-        await mkdir(directory, { recursive: true, mode: 0o700 });
-        await rename(temporaryPath, getPath(storageKey));
-        await syncDirectory(directory);
-      },
+      createWriteStream: () => createWriteStream(temporaryPath, WRITE_OPTIONS),
+      commit: (storageKey) => moveFile(temporaryPath, getPath(storageKey)),
       discard: () => rm(temporaryPath, { force: true }),
     };
   }

@@ -5,7 +5,6 @@ import { crc32 } from "node:zlib";
 import {
   createValidationError,
   LIMITS,
-  PDF_HEADER_SEARCH_BYTES,
   ServiceError,
 } from "@solewright/domain";
 import type { Request, Response } from "express";
@@ -20,6 +19,8 @@ const MULTIPART_LIMITS = {
   fieldNestingDepth: 0,
 };
 const MAX_REQUEST_BYTES = LIMITS.fileBytes + 64 * 1024;
+/** Enough for the file type, and for the header of a JPEG that the app makes. */
+const LEADING_BYTE_COUNT = 8 * 1024;
 const TRAILING_BYTE_COUNT = 2;
 
 /** What is learned about a file while it streams to disk. */
@@ -41,10 +42,10 @@ async function writeAndSummarize(
     trailingBytes: Buffer.alloc(0),
   };
   source.on("data", (chunk: Buffer) => {
-    if (summary.byteCount < PDF_HEADER_SEARCH_BYTES) {
+    if (summary.byteCount < LEADING_BYTE_COUNT) {
       summary.leadingBytes = Buffer.concat([
         summary.leadingBytes,
-        chunk.subarray(0, PDF_HEADER_SEARCH_BYTES),
+        chunk.subarray(0, LEADING_BYTE_COUNT - summary.byteCount),
       ]);
     }
     summary.trailingBytes = Buffer.concat([

@@ -7,19 +7,15 @@ import {
   type MediaKind,
 } from "@solewright/domain";
 import { filetypemime } from "magic-bytes.js";
-import { encodePhoto, isCleanJpeg, readImageMetadata } from "./images";
+import pLimit from "p-limit";
+import type { Context } from "../context";
+import { isCleanJpeg } from "./clean-jpeg";
+import { isDecodableMime, readImageMetadata } from "./images";
 import type { TemporaryFile } from "./media-store";
 import type { FileSummary } from "./multipart";
 
-/** sharp decodes neither HEIC nor BMP. The app converts them before it uploads. */
-const DECODABLE_MIMES = [
-  "image/jpeg",
-  "image/png",
-  "image/webp",
-  "image/avif",
-  "image/tiff",
-  "image/gif",
-];
+/** A conversion takes tens of megabytes, and is rare because the app sends clean JPEGs. */
+const limitConversions = pLimit(1);
 
 export type FileProperties = Pick<Media, "mime" | "width" | "height" | "bytes">;
 
@@ -28,10 +24,14 @@ function refuseAsDamaged(): never {
 }
 
 async function normalizeImage(
+  { convertPhoto }: Context,
   file: TemporaryFile,
   summary: FileSummary,
 ): Promise<FileProperties> {
-  const metadata = await readImageMetadata(file.path).catch(refuseAsDamaged);
+  // Reading from memory takes half the CPU, and only a long header needs the file.
+  const metadata = await readImageMetadata(summary.leadingBytes)
+    .catch(() => readImageMetadata(file.path))
+    .catch(refuseAsDamaged);
   const { width, height } = metadata;
   if (width * height > LIMITS.imagePixels)
     throw new ServiceError("image_too_large");
@@ -39,28 +39,29 @@ async function normalizeImage(
     return { mime: "image/jpeg", width, height, bytes: summary.byteCount };
   }
 
-  const { data, info } = await encodePhoto(file.path).catch(refuseAsDamaged);
-  await pipeline([data], file.createWriteStream());
+  const jpeg = await limitConversions(convertPhoto, file.path);
+  if (!jpeg) refuseAsDamaged();
+  await pipeline([jpeg], file.createWriteStream());
+  const converted = await readImageMetadata(jpeg);
   return {
     mime: "image/jpeg",
-    width: info.width,
-    height: info.height,
-    bytes: info.size,
+    width: converted.width,
+    height: converted.height,
+    bytes: jpeg.length,
   };
 }
 
 /** Leaves `file` as a clean JPEG or an untouched PDF, or refuses it. The bytes decide the type. */
 export async function normalizeFile(
+  context: Context,
   file: TemporaryFile,
   summary: FileSummary,
   kind: MediaKind,
 ): Promise<FileProperties> {
   const { byteCount, leadingBytes } = summary;
   if (byteCount === 0) throw new ServiceError("file_empty");
-  if (
-    filetypemime(leadingBytes).some((mime) => DECODABLE_MIMES.includes(mime))
-  ) {
-    return normalizeImage(file, summary);
+  if (filetypemime(leadingBytes).some(isDecodableMime)) {
+    return normalizeImage(context, file, summary);
   }
 
   if (!hasPdfHeader(leadingBytes)) throw new ServiceError("file_unsupported");

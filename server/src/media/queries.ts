@@ -1,5 +1,6 @@
 import type { Actor, Media } from "@solewright/domain";
 import {
+  queryOptionalRow,
   queryRow,
   queryRows,
   toActorValues,
@@ -69,8 +70,36 @@ export function listMediaOfSameKind(
   );
 }
 
+/** Takes the values of `toInsertValues`. */
+const INSERT_MEDIA = `
+  INSERT INTO media AS m
+    (uploaded_by, order_id, id, kind, revision, storage_key, mime, width, height, bytes,
+     upload_checksum, replaces_slot, taken_at, created_at)
+  SELECT $1::uuid, o.id, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16
+  FROM orders o WHERE ${CAN_SEE_ORDER} AND o.id = $4`;
+
+function toInsertValues(actor: Actor, media: NewMedia, now: Date): unknown[] {
+  return [
+    ...toActorValues(actor),
+    media.orderId,
+    media.id,
+    media.kind,
+    media.revision ?? 0,
+    media.storageKey,
+    media.mime,
+    media.width,
+    media.height,
+    media.bytes,
+    media.uploadChecksum,
+    media.replacesSlot,
+    media.takenAt,
+    now,
+  ];
+}
+
 export function insertMedia(
   db: Queryable,
+  actor: Actor,
   media: NewMedia,
   now: Date,
 ): Promise<Media> {
@@ -78,28 +107,31 @@ export function insertMedia(
     db,
     {
       name: "insert-media",
-      text: `INSERT INTO media AS m
-               (id, order_id, kind, revision, storage_key, mime, width, height, bytes,
-                upload_checksum, replaces_slot, uploaded_by, taken_at, created_at)
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
-             RETURNING ${MEDIA_COLUMNS}`,
+      text: `${INSERT_MEDIA} RETURNING ${MEDIA_COLUMNS}`,
     },
-    [
-      media.id,
-      media.orderId,
-      media.kind,
-      media.revision ?? 0,
-      media.storageKey,
-      media.mime,
-      media.width,
-      media.height,
-      media.bytes,
-      media.uploadChecksum,
-      media.replacesSlot,
-      media.uploadedBy,
-      media.takenAt,
-      now,
-    ],
+    toInsertValues(actor, media, now),
+  );
+}
+
+/**
+ * Inserts nothing unless the order is a draft, its slot is empty and the id is new.
+ * One statement is safe because nothing is read from its snapshot: PostgreSQL
+ * rechecks the status once it has the lock, and unique indexes guard slot and id.
+ */
+export function insertMediaIntoEmptySlot(
+  db: Queryable,
+  actor: Actor,
+  media: NewMedia,
+  now: Date,
+): Promise<Media | undefined> {
+  return queryOptionalRow(
+    db,
+    {
+      name: "insert-media-into-empty-slot",
+      text: `${INSERT_MEDIA} AND o.status = 'draft' FOR UPDATE
+             ON CONFLICT DO NOTHING RETURNING ${MEDIA_COLUMNS}`,
+    },
+    toInsertValues(actor, media, now),
   );
 }
 

@@ -12,15 +12,15 @@ export async function getThumbnail(
   const stored = await mediaStore.readFile(thumbnailKey);
   if (stored) return stored;
 
-  const { data } = await encodeThumbnail(mediaStore.getPath(storageKey));
+  const thumbnail = await encodeThumbnail(mediaStore.getPath(storageKey));
   const file = mediaStore.createTemporaryFile();
   try {
-    await pipeline([data], file.createWriteStream());
+    await pipeline([thumbnail], file.createWriteStream());
     await file.commit(thumbnailKey);
   } catch (error) {
     // Orders stay viewable on a full disk.
     logger.warn({ err: error }, "Thumbnail not stored");
     await file.discard();
   }
-  return data;
+  return thumbnail;
 }

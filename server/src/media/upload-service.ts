@@ -22,6 +22,7 @@ import { normalizeFile } from "./normalize-file";
 import {
   deleteMediaRow,
   insertMedia,
+  insertMediaIntoEmptySlot,
   listMediaRows,
   type MediaRow,
   type NewMedia,
@@ -44,7 +45,7 @@ function toMedia({
 }
 
 /** Returns the stored record instead when `media` is a resend, or older than the slot's photo. */
-function recordMedia(
+function recordMediaInTransaction(
   { pool, clock }: Context,
   actor: Actor,
   media: NewMedia,
@@ -82,8 +83,27 @@ function recordMedia(
       if (previous && previous.revision > revision) return toMedia(previous);
       if (previous) await deleteMediaRow(db, previous.id);
     }
-    return insertMedia(db, media, clock.now());
+    return insertMedia(db, actor, media, clock.now());
   });
+}
+
+/** Most uploads fill an empty slot, which takes one database round trip instead of five. */
+async function recordMedia(
+  context: Context,
+  actor: Actor,
+  media: NewMedia,
+): Promise<Media> {
+  if (media.kind !== "followup") {
+    const { pool, clock } = context;
+    const inserted = await insertMediaIntoEmptySlot(
+      pool,
+      actor,
+      media,
+      clock.now(),
+    );
+    if (inserted) return inserted;
+  }
+  return recordMediaInTransaction(context, actor, media);
 }
 
 /** Commits the file before its row, so that a crash never leaves a row without a file. */
@@ -94,7 +114,7 @@ export async function storeUpload(
   { fields, file, summary }: Upload,
 ): Promise<Media> {
   const { mediaStore, clock } = context;
-  const properties = await normalizeFile(file, summary, fields.kind);
+  const properties = await normalizeFile(context, file, summary, fields.kind);
   const storageKey = generateStorageKey(properties.mime);
   await file.commit(storageKey);
 

@@ -111,6 +111,7 @@ test.each([
   ["16-bit PNG", createImage().toColourspace("rgb16").png()],
   ["WebP", createImage().webp()],
   ["AVIF", createImage().avif()],
+  ["GIF", createImage().gif()],
   ["TIFF", createImage().tiff()],
   ["CMYK JPEG", createImage().toColourspace("cmyk").jpeg()],
 ])(
@@ -173,6 +174,16 @@ test.each([
   const { stored } = await uploadAndDownload(await image.jpeg().toBuffer());
 
   expect(await sharp(stored).metadata()).not.toHaveProperty(block);
+});
+
+test("a location at the end of a long header is not stored", async () => {
+  const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/">${" ".repeat(30_000)}51.05N</x:xmpmeta>`;
+
+  const { stored } = await uploadAndDownload(
+    await createImage().withXmp(xmp).jpeg().toBuffer(),
+  );
+
+  expect(stored.includes("51.05N")).toBe(false);
 });
 
 test("the video of a motion photo is not stored", async () => {

@@ -20,6 +20,8 @@ import {
 import { startPartialUpload } from "../../__tests__/support/partial-upload";
 import { setUpTestServer } from "../../__tests__/support/test-server";
 import { waitUntil } from "../../__tests__/support/wait-until";
+import { runTransaction } from "../../db/transaction";
+import { markSubmitted } from "../../orders/status-queries";
 import { openMediaStore } from "../media-store";
 import { toThumbnailKey } from "../storage-keys";
 
@@ -30,6 +32,15 @@ let orderId: string;
 beforeAll(async () => {
   clinician = await createClinician(server);
 });
+
+function waitForBlockedStatement() {
+  return waitUntil(async () => {
+    const { rowCount } = await server.pool.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rowCount === 1;
+  });
+}
 
 describe("on a draft", () => {
   beforeEach(async () => {
@@ -102,6 +113,41 @@ describe("on a draft", () => {
 
     expect(await upload.finish()).toBe(404);
     expect(await server.listFiles()).toEqual(filesBefore);
+  });
+
+  test("an upload that waits for a submit's lock is refused", async () => {
+    const draft = await getOrder(clinician, orderId);
+
+    const { outcome } = await runTransaction(server.pool, async (db) => {
+      await markSubmitted(db, draft, new Date());
+      const outcome = uploadFile(clinician, orderId).then(getOutcome);
+      await waitForBlockedStatement();
+      return { outcome };
+    });
+
+    expect(await outcome).toBe("order_submitted");
+  });
+
+  test("parallel uploads to an empty slot leave the highest revision", async () => {
+    const responses = await Promise.all(
+      [6, 5, 4, 3, 2, 1].map((revision) =>
+        uploadFile(clinician, orderId, { revision }).expect(201),
+      ),
+    );
+
+    expect((await getOrder(clinician, orderId)).media).toEqual([
+      responses[0].body,
+    ]);
+  });
+
+  test("the id of another order's file is refused", async () => {
+    const { body: media } = await uploadFile(clinician, orderId);
+    const otherDraft = await createDraft(clinician);
+
+    await expectRefusal(
+      uploadFile(clinician, otherDraft.id, { id: media.id }),
+      "id_conflict",
+    );
   });
 
   test("a request without a file names the missing part", async () => {

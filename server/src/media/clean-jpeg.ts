@@ -1,0 +1,42 @@
+import { PHOTO_LONG_EDGE_PX } from "@solewright/domain";
+import exifr from "exifr";
+import type { Metadata } from "sharp";
+
+const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
+const EXIF_HEADER = "Exif\0\0";
+
+/** An EXIF block that cannot be parsed counts as holding a location. */
+async function mayHoldLocation(exif: Buffer): Promise<boolean> {
+  try {
+    return (await exifr.gps(exif.subarray(EXIF_HEADER.length))) !== undefined;
+  } catch {
+    return true;
+  }
+}
+
+/** True for a JPEG as the app makes it, which is stored without being decoded. */
+export async function isCleanJpeg(
+  metadata: Metadata,
+  trailingBytes: Buffer,
+): Promise<boolean> {
+  const {
+    format,
+    space,
+    width,
+    height,
+    orientation = 1,
+    exif,
+    xmp,
+    iptc,
+  } = metadata;
+  return (
+    format === "jpeg" &&
+    space === "srgb" &&
+    orientation === 1 &&
+    Math.max(width, height) <= PHOTO_LONG_EDGE_PX &&
+    trailingBytes.equals(JPEG_END_MARKER) &&
+    !xmp &&
+    !iptc &&
+    !(exif && (await mayHoldLocation(exif)))
+  );
+}
