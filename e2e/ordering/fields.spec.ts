@@ -6,7 +6,6 @@ import {
   getTextbox,
   getVisibleText,
   prepareOrder,
-  PRESCRIPTION,
   startOrder,
   submitOrder,
 } from "../support/wizard";
@@ -16,19 +15,6 @@ async function openStep(page, title) {
   await startOrder(page);
   await advanceToStep(page, title);
 }
-
-test("a search without a match fills in the new patient's name", async ({
-  page,
-}) => {
-  await page.goto("./new-order");
-  await page
-    .getByRole("searchbox", { name: "Search patients" })
-    .fill("Idris Bello");
-  await expect(getVisibleText(page, "Nobody by that name")).toBeVisible();
-  await getButton(page, "New patient").click();
-
-  await expect(getTextbox(page, "Full name")).toHaveValue("Idris Bello");
-});
 
 test("moving photos to another patient needs a confirmation", async ({
   page,
@@ -52,14 +38,6 @@ test("moving photos to another patient needs a confirmation", async ({
   ).toBeVisible();
 });
 
-test("a size typed with a comma steps on in halves", async ({ page }) => {
-  await openStep(page, "Details");
-  await getTextbox(page, "Shoe size").fill("42,5");
-  await getButton(page, "Increase size").click();
-
-  await expect(getTextbox(page, "Shoe size")).toHaveValue("43");
-});
-
 test("a size outside its system's range is named until the system fits", async ({
   page,
 }) => {
@@ -74,44 +52,40 @@ test("a size outside its system's range is named until the system fits", async (
   await expect(page.getByRole("alert")).toHaveCount(0);
 });
 
-test("the next order remembers the size system but not the size", async ({
-  page,
-}) => {
-  await openStep(page, "Details");
-  await page.getByRole("radio", { name: "UK" }).click();
-  await getTextbox(page, "Shoe size").fill("8");
-  await getButton(page, "Close").click();
-
-  await openStep(page, "Details");
-  await expect(page.getByRole("radio", { name: "UK" })).toBeChecked();
-  await expect(getTextbox(page, "Shoe size")).toBeEmpty();
-});
-
-test("the size scale, rarer concerns and More for the lab reach the order", async ({
+test("the size scale, rarer concerns and More for the lab reach Review and the order", async ({
   page,
   clinician,
 }) => {
   await prepareOrder(page);
   await getButton(page, "Edit Details").click();
   await page.getByRole("radio", { name: "US", exact: true }).click();
-  await getTextbox(page, "Shoe size").fill("8,5");
+  await getTextbox(page, "Shoe size").fill("8 1/2");
   await page.getByRole("radio", { name: "Women's" }).click();
   await getButton(page, "More…").click();
   await page.getByRole("checkbox", { name: "Hard skin" }).click();
   await getTextbox(page, "Other concerns").fill("Worse after long runs");
   await page.getByRole("button", { name: "More for the lab" }).click();
-  await getTextbox(page, "Weight in kg").fill("72,5 kg");
+  await getTextbox(page, "Weight in kg").fill("140 lb");
   await getTextbox(page, "Needed by: Day").fill("1/3/2099");
   await getTextbox(page, "Your reference").fill("PO-0042");
   await getButton(page, "Done").click();
 
+  await expect(
+    getVisibleText(page, "US 8.5 Women's · Athletic · Heel pain, Hard skin"),
+  ).toBeVisible();
+  await expect(
+    getVisibleText(
+      page,
+      "63.5 kg · Needed by 1 Mar 2099 · Ref. PO-0042 · Worse after long runs",
+    ),
+  ).toBeVisible();
   expect(await submitOrder(page, clinician)).toMatchObject({
     shoeSizeSystem: "US",
     shoeSize: 8.5,
     shoeSizeScale: "women",
     concerns: ["heel_pain", "hard_skin"],
     concernNotes: "Worse after long runs",
-    weightKg: 72.5,
+    weightKg: 63.5,
     neededBy: "2099-03-01",
     reference: "PO-0042",
   });
@@ -135,48 +109,6 @@ test("a prescription of 4,001 characters is kept whole, with a red counter", asy
   ).toBeVisible();
   await getButton(page, "Edit Prescription").click();
   await expect(getTextbox(page, "Prescription")).toHaveValue(longText);
-});
-
-test("a saved text is appended to what is already typed", async ({ page }) => {
-  await openStep(page, "Prescription");
-  await getTextbox(page, "Prescription").fill(PRESCRIPTION);
-  await getButton(page, "Save this text").click();
-  await getTextbox(page, "Prescription").fill("Left foot only.");
-  await getButton(page, `Insert: ${PRESCRIPTION}`).click();
-
-  await expect(getTextbox(page, "Prescription")).toHaveValue(
-    `Left foot only.\n${PRESCRIPTION}`,
-  );
-  await advanceToStep(page, "Review");
-  await expect(
-    getVisibleText(page, `Left foot only. ${PRESCRIPTION}`),
-  ).toBeVisible();
-});
-
-test("a saved text is removed for the clinic after a confirmation", async ({
-  page,
-  clinician,
-}) => {
-  await openStep(page, "Prescription");
-  await getTextbox(page, "Prescription").fill(PRESCRIPTION);
-  await getButton(page, "Save this text").click();
-  await getButton(page, /^Remove saved text/).click();
-  await getButton(page, "Remove").click();
-
-  await expect(getButton(page, /^Insert/)).toHaveCount(0);
-  await expect.poll(() => clinician.api.listPrescriptionTexts()).toEqual([]);
-});
-
-test("each product takes 1 to 10 pairs", async ({ page }) => {
-  await openStep(page, "Products");
-  await page.getByRole("checkbox", { name: "Sandals" }).click();
-  await page.getByRole("checkbox", { name: "Insoles" }).click();
-  await getButton(page, "Increase pairs of Insoles").click({ clickCount: 9 });
-
-  await expect(getButton(page, "Increase pairs of Insoles")).toBeDisabled();
-  await expect(getButton(page, "Decrease pairs of Sandals")).toBeDisabled();
-  await advanceToStep(page, "Review");
-  await expect(getVisibleText(page, "Insoles ×10, Sandals ×1")).toBeVisible();
 });
 
 for (const [title, label] of [

@@ -166,7 +166,7 @@ test("every step of a clinic's wizard passes the screen audit with a long name",
   await advanceToStep(page, "Prescription");
   await getTextbox(page, "Prescription").fill(PRESCRIPTION);
   await getButton(page, "Save this text").click();
-  await expect(getButton(page, /^Insert/)).toBeVisible();
+  await expect(getButton(page, /^Take out/)).toBeVisible();
   await auditScreen(page, "prescription");
 
   await advanceToStep(page, "Products");

@@ -18,14 +18,15 @@ import {
 } from "../support/wizard";
 import { test } from "./fixtures";
 
-/** Returns the function that lets the uploads through. */
-async function pauseUploads(page) {
-  let resumeUploads;
-  const resumed = new Promise((resolve) => (resumeUploads = resolve));
-  await page.route("**/orders/*/media", (route) =>
-    resumed.then(() => route.continue()),
-  );
-  return resumeUploads;
+const MEDIA_URL = "**/orders/*/media";
+const STATUS_URL = "**/orders/*/status";
+
+/** Returns the function that resumes the requests to `url`. */
+async function pauseRequests(page, url) {
+  let resumeRequests;
+  const resumed = new Promise((resolve) => (resumeRequests = resolve));
+  await page.route(url, (route) => resumed.then(() => route.continue()));
+  return resumeRequests;
 }
 
 async function countOrders({ api }) {
@@ -163,11 +164,27 @@ test("Fix opens the first unfinished step with its first field focused", async (
   await expect(getTextbox(page, "Shoe size")).toBeFocused();
 });
 
+test("Fix scrolls to an unanswered question that is below the viewport", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await startOrder(page);
+  await advanceToStep(page, "Details");
+  await getTextbox(page, "Shoe size").fill("41");
+  await page.getByRole("radio", { name: "Casual" }).click();
+  await advanceToStep(page, "Review");
+  await getButton(page, "Submit order").click();
+  await getButton(page, "Fix").click();
+
+  await expectStep(page, "Details");
+  await expect(page.getByRole("alert")).toBeInViewport();
+});
+
 test("Submit waits for the uploads and then places the order by itself", async ({
   page,
   clinician,
 }) => {
-  const resumeUploads = await pauseUploads(page);
+  const resumeUploads = await pauseRequests(page, MEDIA_URL);
   await prepareOrder(page);
   await getButton(page, "Submit order").click();
   await expect(
@@ -184,7 +201,7 @@ for (const buttonName of ["Cancel", "Edit Products"]) {
     page,
     clinician,
   }) => {
-    const resumeUploads = await pauseUploads(page);
+    const resumeUploads = await pauseRequests(page, MEDIA_URL);
     await prepareOrder(page);
     await getButton(page, "Submit order").click();
     await getButton(page, buttonName).click();
@@ -198,13 +215,30 @@ for (const buttonName of ["Cancel", "Edit Products"]) {
   });
 }
 
+test("an order that arrives after the wizard was closed is still confirmed", async ({
+  page,
+}) => {
+  await prepareOrder(page);
+  const resumeSubmit = await pauseRequests(page, STATUS_URL);
+  const submitRequest = page.waitForRequest(STATUS_URL);
+  await getButton(page, "Submit order").click();
+  await submitRequest;
+  await getButton(page, "Close").click();
+  await expectStep(page, "Orders");
+  resumeSubmit();
+
+  await expect(
+    getVisibleText(page, "Order ORD-000001 sent to the lab"),
+  ).toBeVisible();
+});
+
 test("a failed submit keeps the draft and offers Retry", async ({
   page,
   clinician,
 }) => {
   await prepareOrder(page);
   await page.route(
-    "**/orders/*/status",
+    STATUS_URL,
     (route) => route.fulfill({ status: 502, body: "<h1>Bad gateway</h1>" }),
     { times: 1 },
   );
@@ -220,7 +254,7 @@ test("a submit whose reply is lost still ends on its one order", async ({
   clinician,
 }) => {
   await prepareOrder(page);
-  await page.route("**/orders/*/status", (route) =>
+  await page.route(STATUS_URL, (route) =>
     route.fetch().then(() => route.abort()),
   );
   await submitOrder(page, clinician);

@@ -3,6 +3,7 @@ import {
   fireEventAsync,
   render,
   screen,
+  waitFor,
 } from "@testing-library/react-native";
 import {
   signUpClinicOwner,
@@ -82,11 +83,14 @@ export async function restartApp(account, { isConnected = true } = {}) {
   return renderApp({ client, device });
 }
 
-/** Waits until the control is shown and enabled, then presses it. */
+/** Waits until the control is shown and accepts touches, then presses it. */
 export async function pressControl(name, role = "button") {
-  await fireEventAsync.press(
-    await screen.findByRole(role, { name, disabled: false }),
-  );
+  const control = await waitFor(() => {
+    const element = screen.getByRole(role, { name, disabled: false });
+    expect(element).not.toHaveStyle({ pointerEvents: "none" });
+    return element;
+  });
+  await fireEventAsync.press(control);
 }
 
 export async function typeText(label, text) {

@@ -6,6 +6,7 @@ import {
   renderApp,
   typeText,
 } from "../../../__tests__/support/render-app";
+import { STEPS_BY_CHANNEL } from "../domain/steps";
 
 const CAMERA_TITLES = ["top", "inner side", "heel"].flatMap((view) => [
   `Left foot, ${view}`,
@@ -16,18 +17,30 @@ export function findHeading(name) {
   return screen.findByRole("heading", { name });
 }
 
-export async function startClinicOrder() {
+export async function pressNewOrder() {
+  const buttons = await screen.findAllByRole("button", { name: "New order" });
+  fireEvent.press(buttons[0]);
+}
+
+/** Ends on the Patient step of a clinic with two patients. */
+export async function openClinicWizard() {
   const clinician = await createClinician();
-  await clinician.api.savePatient(createUuid(), {
-    fullName: "Maya Okafor",
-    dateOfBirth: "1984-03-12",
-  });
+  for (const fullName of ["Idris Bello", "Maya Okafor"])
+    await clinician.api.savePatient(createUuid(), {
+      fullName,
+      dateOfBirth: "1984-03-12",
+    });
   renderApp(clinician);
-  fireEvent.press(
-    (await screen.findAllByRole("button", { name: "New order" }))[0],
-  );
+  await pressNewOrder();
+  return clinician;
+}
+
+/** Starts an order for Maya Okafor and passes every step before `step` unfilled. */
+export async function startClinicOrder(step = "photos") {
+  const clinician = await openClinicWizard();
   await pressControl(/Maya Okafor/);
   await findHeading("Photos");
+  await passSteps(STEPS_BY_CHANNEL.clinic.indexOf(step) - 1);
   return clinician;
 }
 

@@ -78,8 +78,7 @@ test("a patient places a direct order", async () => {
 });
 
 test("a killed app reopens offline at Review with Submit disabled", async () => {
-  const clinician = await startClinicOrder();
-  await passSteps(6);
+  const clinician = await startClinicOrder("review");
   await waitForStoredText(clinician, '"step":"review"');
   await restartApp(clinician, { isConnected: false });
 
@@ -92,8 +91,7 @@ test("a killed app reopens offline at Review with Submit disabled", async () => 
 });
 
 test("dictation never rewrites or remounts the prescription field", async () => {
-  const clinician = await startClinicOrder();
-  await passSteps(3);
+  const clinician = await startClinicOrder("prescription");
   const input = await screen.findByLabelText("Prescription");
 
   for (let wordCount = 1; wordCount <= 40; wordCount++) {
@@ -106,8 +104,7 @@ test("dictation never rewrites or remounts the prescription field", async () => 
 });
 
 test("the system's Back walks through the earlier steps of a resumed draft", async () => {
-  const clinician = await startClinicOrder();
-  await passSteps(2);
+  const clinician = await startClinicOrder("details");
   await waitForStoredText(clinician, '"step":"details"');
   await restartApp(clinician);
 

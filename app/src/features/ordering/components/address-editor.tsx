@@ -8,6 +8,7 @@ import { useStep } from "../hooks/use-step";
 interface AddressEditorProps {
   readonly address: Address;
   readonly isOwnAddress: boolean;
+  readonly autoFocus: boolean;
   readonly onChange: (address: Address) => void;
   readonly onSubmit: () => void;
 }

@@ -15,6 +15,7 @@ import {
 } from "../../../components";
 import { describeValidationError } from "../../../core/i18n/error-messages";
 import { colors, radii, space } from "../../../theme/tokens";
+import { toWholePounds } from "../domain/weight-input";
 import { useStep } from "../hooks/use-step";
 import type { TextFieldsForm } from "../hooks/use-text-fields-form";
 
@@ -28,7 +29,8 @@ function ExtraFields({
   errors,
 }: LabExtrasProps): ReactElement {
   const { t } = useTranslation("ordering");
-  const { channel } = useStep();
+  const { channel, draft } = useStep();
+  const { weightKg } = draft.fields;
   const { error: neededByError, ...neededBy } = useFormField({
     control,
     name: "neededBy",
@@ -39,7 +41,15 @@ function ExtraFields({
         control={control}
         name="weightKg"
         label={t("extras.weight")}
-        hint={t("extras.weightHint")}
+        // A number pad cannot type a unit, so the conversion exposes pounds that were entered as kilograms.
+        hint={
+          weightKg === null
+            ? t("extras.weightHint")
+            : t("extras.weightInPounds", {
+                weightKg,
+                pounds: toWholePounds(weightKg),
+              })
+        }
         error={describeValidationError(errors.weightKg)}
         inputMode="decimal"
         autoComplete="off"

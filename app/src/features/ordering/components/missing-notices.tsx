@@ -6,13 +6,11 @@ import {
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "../../../components";
+import { FOOT_VIEWS, Notice } from "../../../components";
 import { listStepErrors } from "../domain/draft-errors";
 import { STEPS_BY_CHANNEL } from "../domain/steps";
 import { useStep } from "../hooks/use-step";
 import { useStepNavigation } from "../hooks/use-step-navigation";
-
-const FOOT_VIEWS = ["top", "medial", "posterior"] as const;
 
 function describeMissingPhotos(
   t: TFunction<"ordering">,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Card,
+  FOOT_VIEWS,
   FootDrawing,
   IconTile,
   MenuRow,
@@ -19,7 +20,6 @@ import { StepBody } from "./step-body";
 
 const PHOTOGRAPHERS = ["helper", "self"] as const;
 const ICONS = { helper: Users, self: User };
-const FOOT_VIEWS = ["top", "medial", "posterior"] as const;
 
 /** Asks a direct patient who takes the photos, which decides the camera's guides and timer. */
 export function PhotographerQuestion({

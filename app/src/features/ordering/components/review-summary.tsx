@@ -7,6 +7,7 @@ import {
   Card,
   Divider,
   InlineError,
+  layoutStyles,
   Row,
   TextButton,
 } from "../../../components";
@@ -42,19 +43,12 @@ function StepSummaryRow({
 
   return (
     <View style={styles.row}>
-      <Row gap="md">
-        <View style={styles.text}>
+      <Row gap="md" style={styles.heading}>
+        <View style={layoutStyles.fill}>
           <AppText variant="secondary" color="muted">
             {label ?? stepName}
           </AppText>
-          {value !== "" && (
-            <AppText
-              variant="bodyStrong"
-              numberOfLines={step === "prescription" ? 4 : undefined}
-            >
-              {value}
-            </AppText>
-          )}
+          {value !== "" && <AppText variant="bodyStrong">{value}</AppText>}
           {value === "" && errorKeys.length === 0 && (
             <AppText variant="bodyStrong" color="warning">
               {t("review.notEntered")}
@@ -80,7 +74,7 @@ function StepSummaryRow({
         />
       )}
       {Boolean(note) && (
-        <AppText variant="secondary" color="muted" numberOfLines={6}>
+        <AppText variant="secondary" color="muted">
           {note}
         </AppText>
       )}
@@ -115,6 +109,6 @@ export function ReviewSummary({
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.sm },
   row: { gap: space.sm, paddingBottom: 2 },
-  text: { flex: 1 },
+  heading: { alignItems: "flex-start" },
   edit: { justifyContent: "flex-end" },
 });

@@ -6,7 +6,6 @@ import {
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -14,11 +13,9 @@ import {
   AppText,
   Button,
   cardStyles,
-  IconButton,
   IconTile,
   layoutStyles,
   Notice,
-  requestConfirmation,
   Row,
   showFailure,
   Touchable,
@@ -26,42 +23,37 @@ import {
 import { useIsOnline } from "../../../core/connectivity/use-is-online";
 import { radii, space } from "../../../theme/tokens";
 import {
+  RemoveTextButton,
   useAddPrescriptionText,
   usePrescriptionTexts,
-  useRemovePrescriptionText,
 } from "../../clinic";
+import {
+  containsSavedText,
+  toggleSavedText,
+} from "../domain/prescription-text";
 import { FieldGroup } from "./field-group";
 
 interface SavedTextsProps {
   readonly prescription: string;
-  readonly onInsert: (text: string) => void;
+  readonly onChange: (prescription: string) => void;
 }
 
 function SavedTextRow({
   id,
   text,
   prescription,
-  onInsert,
+  onChange,
 }: PrescriptionText & SavedTextsProps): ReactElement {
-  const { t } = useTranslation(["ordering", "common"]);
-  const removal = useRemovePrescriptionText();
-  const isInserted = `\n${prescription}\n`.includes(`\n${text}\n`);
-
-  async function removeIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("savedTexts.removeTitle"),
-      message: t("savedTexts.removeMessage"),
-      confirmLabel: t("common:remove"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.mutateAsync(id).catch(showFailure);
-  }
+  const { t } = useTranslation("ordering");
+  const isInserted = containsSavedText(prescription, text);
 
   return (
     <Row gap="xs" style={[cardStyles.surface, styles.row]}>
       <Touchable
-        aria-label={t("savedTexts.insert", { text })}
-        onPress={() => onInsert(text)}
+        aria-label={t(isInserted ? "savedTexts.takeOut" : "savedTexts.insert", {
+          text,
+        })}
+        onPress={() => onChange(toggleSavedText(prescription, text))}
         style={styles.insert}
       >
         <IconTile
@@ -73,11 +65,7 @@ function SavedTextRow({
           {text}
         </AppText>
       </Touchable>
-      <IconButton
-        icon={Trash}
-        label={t("savedTexts.remove", { text })}
-        onPress={() => void removeIfConfirmed()}
-      />
+      <RemoveTextButton id={id} text={text} />
     </Row>
   );
 }

@@ -54,6 +54,7 @@ export function ShipAddress({
         <AddressEditor
           address={address}
           isOwnAddress={channel === "direct" || shipTo === "clinic"}
+          autoFocus={isChanging}
           onChange={changeAddress}
           onSubmit={onSubmit}
         />

@@ -26,6 +26,7 @@ import { metrics, space, textStyles } from "../../../theme/tokens";
 import {
   DEFAULT_SIZE_SYSTEM,
   getSizeSystemFields,
+  parseShoeSize,
   stepShoeSize,
 } from "../domain/shoe-size-input";
 import { useStep } from "../hooks/use-step";
@@ -78,12 +79,17 @@ export function ShoeSizeField({
   const system = draft.fields.shoeSizeSystem ?? DEFAULT_SIZE_SYSTEM;
   const error = formError ?? describeValidationError(errorKey);
 
+  /** Reduces a text such as `UK 8 1/2` to the number that the lab gets, and validates it. */
+  function finishTyping(): void {
+    const typedSize = parseShoeSize(form.getValues("shoeSize")).shoeSize;
+    if (typedSize !== null) onChange(String(typedSize));
+    input.onBlur();
+  }
+
   function changeSystem(shoeSizeSystem: ShoeSizeSystem): void {
-    // Drops a typed system name, which would contradict the new choice.
-    if (shoeSize !== null) onChange(String(shoeSize));
     editDraft({ fields: getSizeSystemFields(shoeSizeSystem) });
     preferencesStore.setState({ shoeSizeSystem });
-    input.onBlur();
+    finishTyping();
   }
 
   return (
@@ -108,6 +114,7 @@ export function ShoeSizeField({
           <TextBox
             {...input}
             onChangeText={onChange}
+            onBlur={finishTyping}
             aria-label={t("details.size")}
             aria-describedby={error && errorId}
             accessibilityHint={error}
@@ -119,7 +126,6 @@ export function ShoeSizeField({
           />
         </Stepper>
       </Row>
-      {/* The hint holds the error's line, so that an error on blur moves nothing under a finger. */}
       {error ? (
         <InlineError id={errorId} message={error} />
       ) : (

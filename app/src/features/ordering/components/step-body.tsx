@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { StyleSheet, View, type ScrollView } from "react-native";
-import { AppText, ScrollBody } from "../../../components";
-import { space } from "../../../theme/tokens";
+import type { ScrollView } from "react-native";
+import { PageHeading, ScrollBody } from "../../../components";
 import { DraftNotices } from "./draft-notices";
 
 interface StepBodyProps {
@@ -21,18 +20,9 @@ export function StepBody({
     <ScrollBody ref={ref}>
       <DraftNotices />
       {question !== undefined && (
-        <View style={styles.introduction}>
-          <AppText variant="title" headingLevel={2}>
-            {question}
-          </AppText>
-          {explanation !== undefined && (
-            <AppText color="muted">{explanation}</AppText>
-          )}
-        </View>
+        <PageHeading title={question} description={explanation} />
       )}
       {children}
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { gap: space.xs } });

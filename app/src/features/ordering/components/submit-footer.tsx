@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import Send from "lucide-react-native/icons/send";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
@@ -14,6 +15,26 @@ import { useUploadSummary, type UploadSummary } from "../../../core/drafts";
 import { colors, radii, space } from "../../../theme/tokens";
 import type { OrderSubmit } from "../hooks/use-order-submit";
 import { useStep } from "../hooks/use-step";
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+/** Submit appears where Next or Done was, so the second tap of a double tap would place an unreviewed order. */
+function useIsWithinDoubleTap(): boolean {
+  const isFocused = useIsFocused();
+  const [isWithinDoubleTap, setIsWithinDoubleTap] = useState(true);
+  useEffect(() => {
+    if (!isFocused) return;
+    const timer = setTimeout(
+      () => setIsWithinDoubleTap(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => {
+      clearTimeout(timer);
+      setIsWithinDoubleTap(true);
+    };
+  }, [isFocused]);
+  return isWithinDoubleTap;
+}
 
 function UploadProgress({
   doneCount,
@@ -63,6 +84,7 @@ export function SubmitFooter({
   const { t } = useTranslation("ordering");
   const uploads = useUploadSummary(useStep().draft.id);
   const isOnline = useIsOnline();
+  const isWithinDoubleTap = useIsWithinDoubleTap();
   const isWaiting = isSubmitting && uploads.doneCount < uploads.fileCount;
 
   return (
@@ -74,7 +96,7 @@ export function SubmitFooter({
         isBusy={isSubmitting}
         disabled={!isOnline}
         onPress={submitOrder}
-        style={layoutStyles.grow}
+        style={[layoutStyles.grow, isWithinDoubleTap && styles.inert]}
       />
     </>
   );
@@ -87,5 +109,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     overflow: "hidden",
   },
+  inert: { pointerEvents: "none" },
   bar: { backgroundColor: colors.progress, height: 6 },
 });

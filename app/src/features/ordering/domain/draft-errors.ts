@@ -10,6 +10,7 @@ import {
   type ValidationKey,
 } from "@solewright/domain";
 import type { Draft, DraftStep } from "../../../core/drafts";
+import { getTextFieldValues, TEXT_FIELD_NAMES } from "./text-fields";
 
 const STEPS_BY_FIELD: Readonly<Record<keyof OrderFields, DraftStep>> = {
   shoeSizeSystem: "details",
@@ -34,12 +35,8 @@ export function findDraftErrors(
   mediaKinds: readonly MediaKind[],
 ): SubmitErrors {
   const errors = findSubmitErrors({ channel, fields, mediaKinds });
-  if (
-    errors.shoeSize &&
-    fields.shoeSizeSystem &&
-    !isBlankText(wizard.shoeSizeText ?? "")
-  ) {
-    errors.shoeSize = `shoeSizeRange${fields.shoeSizeSystem}`;
+  if (fields.shoeSize === null && !isBlankText(wizard.shoeSizeText ?? "")) {
+    errors.shoeSize = "shoeSizeNotNumeric";
   }
   if (fields.weightKg === null && !isBlankText(wizard.weightText ?? "")) {
     errors.weightKg = "weightRange";
@@ -48,6 +45,19 @@ export function findDraftErrors(
     errors.neededBy ??= "dateInPast";
   }
   return errors;
+}
+
+/** The errors of typed values that are wrong, without those of fields that are still empty. */
+export function findTypedValueErrors(
+  channel: Channel,
+  draft: Draft,
+): SubmitErrors {
+  const errors = findDraftErrors(channel, draft, []);
+  const values = getTextFieldValues(draft);
+  const invalidNames = TEXT_FIELD_NAMES.filter(
+    (name) => errors[name] && !isBlankText(values[name]),
+  );
+  return Object.fromEntries(invalidNames.map((name) => [name, errors[name]]));
 }
 
 /** `path` is a photo slot or a field path such as `shipAddress.city`. */

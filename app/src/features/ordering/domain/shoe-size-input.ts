@@ -16,7 +16,7 @@ const STARTING_SIZES: Readonly<Record<ShoeSizeSystem, number>> = {
   US: 8,
 };
 
-const SYSTEM_NAME_PATTERN = /EUR?|UK|US/i;
+const SIZE_LABEL_PATTERN = /size|EUR?|UK|USA?/gi;
 
 /** Reads a size such as `42,5`, or `UK 8`, which also selects its system. */
 export function parseShoeSize(
@@ -26,7 +26,7 @@ export function parseShoeSize(
     text.toUpperCase().includes(name),
   );
   return {
-    shoeSize: parseDecimal(text.replace(SYSTEM_NAME_PATTERN, "")),
+    shoeSize: parseDecimal(text.replace(SIZE_LABEL_PATTERN, "")),
     ...(system && getSizeSystemFields(system)),
   };
 }

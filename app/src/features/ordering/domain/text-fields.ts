@@ -1,6 +1,6 @@
-import { parseDecimal } from "@solewright/domain";
 import type { Draft, DraftEdit } from "../../../core/drafts";
 import { parseShoeSize } from "./shoe-size-input";
+import { parseWeightKg } from "./weight-input";
 
 export const TEXT_FIELD_NAMES = [
   "shoeSize",
@@ -39,7 +39,7 @@ export function createTextFieldEdit(
       };
     case "weightKg":
       return {
-        fields: { weightKg: parseDecimal(text.replace(/kgs?\s*$/i, "")) },
+        fields: { weightKg: parseWeightKg(text) },
         wizard: { weightText: text },
       };
     case "neededBy":

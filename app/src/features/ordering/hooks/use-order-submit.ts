@@ -1,15 +1,21 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useIsMutating, useMutation } from "@tanstack/react-query";
+import {
+  useIsMutating,
+  useMutation,
+  type MutationKey,
+} from "@tanstack/react-query";
 import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { dismissSnackbar, showSnackbar } from "../../../components";
+import {
+  dismissSnackbar,
+  showSnackbar,
+  showSuccess,
+} from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
 import { useFilledKinds, type Draft } from "../../../core/drafts";
 import { findDraftErrors } from "../domain/draft-errors";
 import { useDefaultAddressPrompt } from "./use-default-address-prompt";
 import { useStep } from "./use-step";
-
-const SUBMIT_MUTATION_KEY = ["submit-draft"];
 
 export interface OrderSubmit {
   readonly isSubmitting: boolean;
@@ -18,12 +24,17 @@ export interface OrderSubmit {
   readonly cancelSubmit: () => void;
 }
 
+function getSubmitKey(draftId: string): MutationKey {
+  return ["submit-draft", draftId];
+}
+
 /** Whether a submit is under way, or was sent and may have succeeded unnoticed. */
 export function useIsSubmitUnresolved({
+  id,
   wasSubmitSent,
   wizard,
 }: Draft): boolean {
-  const isSubmitting = useIsMutating({ mutationKey: SUBMIT_MUTATION_KEY }) > 0;
+  const isSubmitting = useIsMutating({ mutationKey: getSubmitKey(id) }) > 0;
   return isSubmitting || (wasSubmitSent && wizard.wasSubmitAttempted === true);
 }
 
@@ -37,11 +48,14 @@ export function useOrderSubmit(onFailure: () => void): OrderSubmit {
   const controllerRef = useRef<AbortController>(null);
 
   const { mutate, isPending, error } = useMutation({
-    mutationKey: SUBMIT_MUTATION_KEY,
+    mutationKey: getSubmitKey(draft.id),
     async mutationFn(signal: AbortSignal) {
       try {
         await promptForDefaultAddress();
-        await drafts.submitDraft(draft.id, signal);
+        const order = await drafts.submitDraft(draft.id, signal);
+        // A request that was already sent cannot be aborted, and the wizard may have been closed since.
+        if (signal.aborted)
+          showSuccess(t("submit.confirmation", { orderNumber: order.number }));
       } catch (submitError) {
         // `DraftNotices` explains a problem of the draft itself.
         if (drafts.getDraft(draft.id)?.problem) return onFailure();

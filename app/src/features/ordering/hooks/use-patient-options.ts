@@ -1,12 +1,8 @@
-import {
-  matchesSearchTerms,
-  toSearchKey,
-  toSearchTerms,
-  type Patient,
-} from "@solewright/domain";
+import type { Patient } from "@solewright/domain";
+import { useState } from "react";
 import { useUnsentPatients, type DraftPatient } from "../../../core/drafts";
 import type { PagedQuery } from "../../../core/query/use-paged-query";
-import { usePatientSearch } from "../../patients";
+import { filterPatientsByName, usePatientSearch } from "../../patients";
 import { useStep } from "./use-step";
 
 interface PatientOptions {
@@ -16,19 +12,19 @@ interface PatientOptions {
 
 /** Patients that match `searchText`: the selected one, those not yet sent, then the clinic's list. */
 export function usePatientOptions(searchText: string): PatientOptions {
-  const { draft } = useStep();
+  const { patient, problem } = useStep().draft;
   const { query, patients: serverPatients } = usePatientSearch(searchText);
   const unsentPatients = useUnsentPatients();
+  // A patient who is chosen on this screen keeps their row, so the list does not shift under a finger.
+  const [initialPatientId] = useState(patient?.id);
   const selectedPatients =
-    draft.patient && !draft.problem ? [draft.patient] : [];
+    patient && patient.id === initialPatientId && !problem ? [patient] : [];
 
-  const terms = toSearchTerms(searchText);
   const pinnedPatients = new Map(
-    [...selectedPatients, ...unsentPatients]
-      .filter(({ fullName }) =>
-        matchesSearchTerms(toSearchKey(fullName), terms),
-      )
-      .map((patient) => [patient.id, patient]),
+    filterPatientsByName(
+      [...selectedPatients, ...unsentPatients],
+      searchText,
+    ).map((option) => [option.id, option]),
   );
   return {
     query,

@@ -4,6 +4,7 @@ import { useSession } from "../../../core/auth/use-session";
 import type { DraftStep } from "../../../core/drafts";
 import { useWizardNavigation } from "../../../core/wizard-routes";
 import { getAdjacentStep } from "../domain/steps";
+import { useReturnToStep } from "./use-return-to-step";
 import { useStep } from "./use-step";
 
 interface StepNavigation {
@@ -19,6 +20,7 @@ export function useStepNavigation(): StepNavigation {
   const { drafts } = useSession();
   const { channel, draft, step, isEditing } = useStep();
   const draftId = draft.id;
+  const returnToStep = useReturnToStep(draftId);
 
   /** Ignores the second tap of a double tap, which arrives during the transition. */
   function leaveStep(navigate: () => void): void {
@@ -31,12 +33,7 @@ export function useStepNavigation(): StepNavigation {
     const previousStep = isEditing
       ? "review"
       : getAdjacentStep(channel, step, -1);
-    leaveStep(() => {
-      // A step that was opened by a link has no screen beneath it.
-      if (previousStep && navigation.getState().index === 0)
-        navigation.replace("Step", { draftId, step: previousStep });
-      else navigation.goBack();
-    });
+    if (previousStep) leaveStep(() => returnToStep(previousStep));
   }
 
   function openNextStep(): void {

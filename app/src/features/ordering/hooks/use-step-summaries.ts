@@ -1,22 +1,21 @@
 import {
   formatAddressLines,
   GUIDED_SLOTS,
-  normalizeLine,
-  OPTIONAL_SLOTS,
+  isBlankText,
   isIsoDate,
+  OPTIONAL_SLOTS,
+  sanitizeText,
   type OrderFields,
 } from "@solewright/domain";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { useFilledKinds, type DraftStep } from "../../../core/drafts";
 import { formatCalendarDate } from "../../../core/i18n/date-formats";
-import {
-  formatConcerns,
-  formatProducts,
-  formatShoe,
-  joinParts,
-} from "../../orders";
+import { joinParts } from "../../../core/i18n/text-formats";
+import { formatConcerns, formatProducts, formatShoe } from "../../orders";
 import { useStep } from "./use-step";
+
+const NO_BREAK_SPACE = "\u00a0";
 
 export interface StepSummary {
   /** Replaces the step's name. */
@@ -24,6 +23,14 @@ export interface StepSummary {
   /** Empty when nothing was entered. */
   readonly value: string;
   readonly note?: string;
+}
+
+function formatNonBreakingDate(date: string): string {
+  return formatCalendarDate(date).replaceAll(" ", NO_BREAK_SPACE);
+}
+
+function formatNote(text: string): string {
+  return isBlankText(text) ? "" : sanitizeText(text).trim();
 }
 
 function formatExtras(
@@ -34,8 +41,8 @@ function formatExtras(
     weightKg !== null && t("review.weight", { weightKg }),
     neededBy &&
       isIsoDate(neededBy) &&
-      t("review.neededBy", { date: formatCalendarDate(neededBy) }),
-    reference && t("review.reference", { reference }),
+      t("review.neededBy", { date: formatNonBreakingDate(neededBy) }),
+    !isBlankText(reference ?? "") && t("review.reference", { reference }),
   ]);
 }
 
@@ -65,7 +72,7 @@ function usePhotoSummary(): StepSummary {
         : t(`review.photosUploaded.${channel}`, counts),
     note:
       oldestCopyDate &&
-      t("review.photoDate", { date: formatCalendarDate(oldestCopyDate) }),
+      t("review.photoDate", { date: formatNonBreakingDate(oldestCopyDate) }),
   };
 }
 
@@ -84,7 +91,7 @@ export function useStepSummaries(): Record<
     patient: {
       value: joinParts([
         patient?.fullName,
-        patient?.dateOfBirth && formatCalendarDate(patient.dateOfBirth),
+        patient?.dateOfBirth && formatNonBreakingDate(patient.dateOfBirth),
       ]),
     },
     photos: usePhotoSummary(),
@@ -96,13 +103,13 @@ export function useStepSummaries(): Record<
     details: {
       value: joinParts([formatShoe(fields), formatConcerns(fields.concerns)]),
       note: joinParts([
-        normalizeLine(fields.concernNotes),
         formatExtras(t, fields),
+        formatNote(fields.concernNotes),
       ]),
     },
     prescription: {
       value:
-        normalizeLine(fields.prescription) ||
+        formatNote(fields.prescription) ||
         (channel === "direct" ? t("review.noNotes") : ""),
     },
     products: { value: formatProducts(fields.products) },

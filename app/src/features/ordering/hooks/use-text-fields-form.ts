@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 import { useForm, type FieldErrors, type UseFormReturn } from "react-hook-form";
 import { useSession } from "../../../core/auth/use-session";
-import { findDraftErrors, getStepOfPath } from "../domain/draft-errors";
+import {
+  findDraftErrors,
+  findTypedValueErrors,
+  getStepOfPath,
+} from "../domain/draft-errors";
 import {
   createTextFieldEdit,
   getTextFieldValues,
@@ -61,43 +65,39 @@ export function useTextFieldsForm(): TextFieldsForm {
   const { drafts } = useSession();
   const { channel, draft, step, isEditing } = useStep();
 
-  /** Reports wrong values only: an empty field is not an error before Submit. */
-  function findFieldErrors(
-    values: TextFieldValues,
-  ): FieldErrors<TextFieldValues> {
-    const errors = findDraftErrors(
-      channel,
-      drafts.getDraft(draft.id) ?? draft,
-      [],
-    );
-    const invalidNames = TEXT_FIELD_NAMES.filter(
-      (name) => errors[name] && values[name] !== "",
-    );
+  function findFieldErrors(): FieldErrors<TextFieldValues> {
+    const currentDraft = drafts.getDraft(draft.id) ?? draft;
     return Object.fromEntries(
-      invalidNames.map((name) => [
-        name,
-        { type: "validate", message: errors[name] },
-      ]),
+      Object.entries(findTypedValueErrors(channel, currentDraft)).map(
+        ([name, message]) => [name, { type: "validate", message }],
+      ),
     );
   }
 
   const form = useForm<TextFieldValues>({
     defaultValues: getTextFieldValues(draft),
     mode: "onTouched",
-    resolver: (values) => ({ values: {}, errors: findFieldErrors(values) }),
+    resolver: () => ({ values: {}, errors: findFieldErrors() }),
   });
 
   useDraftBinding(form);
 
-  const focusFirstInvalidField = useEffectEvent(() => {
-    if (!isEditing || !draft.wizard.wasSubmitAttempted) return;
-    const errors = findDraftErrors(channel, draft, []);
-    const invalidName = TEXT_FIELD_NAMES.find(
+  const showInitialErrors = useEffectEvent(() => {
+    const errors = draft.wizard.wasSubmitAttempted
+      ? findDraftErrors(channel, draft, [])
+      : findTypedValueErrors(channel, draft);
+    const invalidNames = TEXT_FIELD_NAMES.filter(
       (name) => errors[name] && getStepOfPath(name) === step,
     );
-    if (invalidName) form.setFocus(invalidName);
+    // A touched field clears its error while typing.
+    for (const name of invalidNames)
+      form.setValue(name, form.getValues(name), {
+        shouldTouch: true,
+        shouldValidate: true,
+      });
+    if (isEditing && invalidNames.length > 0) form.setFocus(invalidNames[0]);
   });
-  useEffect(() => focusFirstInvalidField(), []);
+  useEffect(() => showInitialErrors(), []);
 
   return form;
 }

@@ -4,6 +4,7 @@ import { useDraft, useFilledKinds } from "../../../core/drafts";
 import type { WizardScreenProps } from "../../../core/wizard-routes";
 import { DraftCamera } from "../../capture";
 import { useChannel } from "../hooks/use-channel";
+import { useReturnToStep } from "../hooks/use-return-to-step";
 
 export function WizardCameraScreen({
   navigation,
@@ -14,6 +15,7 @@ export function WizardCameraScreen({
   const channel = useChannel();
   const draft = useDraft(draftId);
   const filledKinds = useFilledKinds(draftId);
+  const returnToStep = useReturnToStep(draftId);
   const [fillsGuidedSlots] = useState(() =>
     GUIDED_SLOTS.some(
       (slot) =>
@@ -23,9 +25,7 @@ export function WizardCameraScreen({
   if (!draft) return null;
 
   const closeCamera = (): void => {
-    if (!navigation.isFocused()) return;
-    if (navigation.getState().index > 0) navigation.goBack();
-    else navigation.replace("Step", { draftId, step: draft.step });
+    if (navigation.isFocused()) returnToStep(draft.step);
   };
   const finishRun = (): void => {
     // A clinician saves a tap by going straight on. A patient first sees all six photos together.

@@ -91,7 +91,7 @@ export function NewOrderScreen({
         {sourceOrderId ? (
           <SourceOrderLoader orderId={sourceOrderId} />
         ) : (
-          patientId && <PatientLoader patientId={patientId} />
+          patientId !== undefined && <PatientLoader patientId={patientId} />
         )}
       </ScrollBody>
     </PageLayout>

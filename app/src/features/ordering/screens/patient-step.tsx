@@ -12,7 +12,8 @@ import {
   SelectionMark,
   StateMessage,
 } from "../../../components";
-import type { DraftPatient } from "../../../core/drafts";
+import { useFilledKinds, type DraftPatient } from "../../../core/drafts";
+import { useWizardNavigation } from "../../../core/wizard-routes";
 import { PatientFormSheet, PatientListRow } from "../../patients";
 import { DraftNotices } from "../components/draft-notices";
 import { NextButton } from "../components/next-button";
@@ -25,16 +26,18 @@ import { useStepNavigation } from "../hooks/use-step-navigation";
 export function PatientStep(): ReactElement {
   const { t } = useTranslation("ordering");
   const { draft, editDraft } = useStep();
+  const hasPhotos = useFilledKinds(draft.id).length > 0;
+  const navigation = useWizardNavigation();
   const { openNextStep } = useStepNavigation();
   const [searchText, setSearchText] = useState("");
   const [isFormOpen, setIsFormOpen] = useState(false);
   const { query, patients } = usePatientOptions(searchText);
 
   async function selectPatient(patient: DraftPatient): Promise<void> {
+    // A tap during the transition to the next step must not change the patient unnoticed.
+    if (!navigation.isFocused()) return;
     const movesPhotos =
-      draft.patient &&
-      draft.patient.id !== patient.id &&
-      Object.keys(draft.media).length > 0;
+      hasPhotos && draft.patient && draft.patient.id !== patient.id;
     const isConfirmed =
       !movesPhotos ||
       (await requestConfirmation({

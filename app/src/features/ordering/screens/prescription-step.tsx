@@ -1,6 +1,5 @@
 import {
   collectFieldErrors,
-  isBlankText,
   LIMITS,
   orderFieldsSchema,
 } from "@solewright/domain";
@@ -32,13 +31,6 @@ export function PrescriptionStep(): ReactElement {
     useVisibleErrors().prescription ??
     collectFieldErrors(orderFieldsSchema, { prescription }).prescription;
 
-  function appendText(text: string): void {
-    const nextText = isBlankText(prescription)
-      ? text
-      : `${prescription.trimEnd()}\n${text}`;
-    form.setValue("prescription", nextText, { shouldValidate: true });
-  }
-
   return (
     <StepLayout footer={<NextButton />}>
       <StepBody
@@ -64,7 +56,12 @@ export function PrescriptionStep(): ReactElement {
           message={t(`prescription.dictationHint.${channel}`)}
         />
         {channel === "clinic" && (
-          <SavedTexts prescription={prescription} onInsert={appendText} />
+          <SavedTexts
+            prescription={prescription}
+            onChange={(text) =>
+              form.setValue("prescription", text, { shouldValidate: true })
+            }
+          />
         )}
       </StepBody>
     </StepLayout>

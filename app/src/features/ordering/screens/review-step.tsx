@@ -10,6 +10,7 @@ import { ReviewSummary } from "../components/review-summary";
 import { StepBody } from "../components/step-body";
 import { StepLayout } from "../components/step-layout";
 import { SubmitFooter } from "../components/submit-footer";
+import { findTypedValueErrors } from "../domain/draft-errors";
 import { useOrderSubmit } from "../hooks/use-order-submit";
 import { useStep, useVisibleErrors } from "../hooks/use-step";
 
@@ -38,7 +39,13 @@ export function ReviewStep(): ReactElement {
           />
         )}
         <MissingNotices errors={errors} />
-        <ReviewSummary errors={errors} />
+        <ReviewSummary
+          errors={
+            draft.wizard.wasSubmitAttempted
+              ? errors
+              : findTypedValueErrors(channel, draft)
+          }
+        />
         <LabProfileCard />
         {channel === "direct" && (
           <AppText variant="secondary" color="muted" isCentered>

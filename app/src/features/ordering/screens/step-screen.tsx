@@ -8,7 +8,12 @@ import {
   type ReactElement,
 } from "react";
 import { useSession } from "../../../core/auth/use-session";
-import { useDraft, type DraftEdit, type DraftStep } from "../../../core/drafts";
+import {
+  useDraft,
+  type Draft,
+  type DraftEdit,
+  type DraftStep,
+} from "../../../core/drafts";
 import type { WizardScreenProps } from "../../../core/wizard-routes";
 import { PlacedMessage } from "../components/placed-message";
 import { resolveStep } from "../domain/steps";
@@ -37,18 +42,19 @@ const COMPONENTS_BY_STEP: Readonly<Record<DraftStep, ComponentType>> = {
 
 interface StepContentProps {
   readonly draftId: string;
+  readonly draft: Draft | undefined;
   readonly step: DraftStep;
   readonly isEditing: boolean;
 }
 
 const StepContent = memo(function StepContent({
   draftId,
+  draft,
   step: requestedStep,
   isEditing,
 }: StepContentProps) {
   const { drafts } = useSession();
   const channel = useChannel();
-  const draft = useDraft(draftId);
   const editDraft = useCallback(
     (edit: DraftEdit) =>
       drafts.updateDraft(draftId, {
@@ -91,11 +97,15 @@ export function StepScreen({
   // so they cost nothing per keystroke and their forms never hold stale values.
   const canBeVisible = depth <= 1 && !isResuming;
   const isPreloaded = useDeferredValue(canBeVisible, false) && canBeVisible;
+  // The covered step follows the draft in the background, so it delays no tap or keystroke.
+  const draft = useDraft(draftId);
+  const deferredDraft = useDeferredValue(draft);
   if (!isCurrent && !isPreloaded) return null;
   return (
     <StepContent
       key={draftId}
       draftId={draftId}
+      draft={isCurrent ? draft : deferredDraft}
       step={step}
       isEditing={isEditing}
     />
