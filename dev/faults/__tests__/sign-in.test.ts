@@ -82,7 +82,8 @@ describe("an expired access token", () => {
   });
 
   it("is refreshed for a thumbnail", async () => {
-    const { media } = await placeOrder(app);
+    const { id, media } = await placeOrder(app);
+    await app.session.mediaCache.evictOrder(id);
     await expireAccessToken();
 
     const path = await app.session.mediaCache.fetchMedia(media[0], "thumb");

@@ -1,5 +1,6 @@
 import { ServiceError } from "@solewright/domain";
 import { expireUnsentWork } from "../harness/test-backend";
+import { readPhotoLabel } from "../harness/test-photos";
 import {
   createCompleteDraft,
   downloadOrderLabels,
@@ -184,4 +185,19 @@ describe("after a lost reply", () => {
 
     expect((await submitDraft()).status).toBe("submitted");
   });
+});
+
+it("shows a placed order's thumbnails without a connection", async () => {
+  const [photo] = (await submitDraft()).media;
+  await app.setConnected(false);
+
+  const path = await app.session.mediaCache.fetchMedia(photo, "thumb");
+
+  expect(await readPhotoLabel(app, path)).toBe(LABELS[photo.kind]);
+});
+
+it("places the order when the disk has no room to cache its photos", async () => {
+  app.files.copy = () => Promise.reject(new Error("No space left on device"));
+
+  expect((await submitDraft()).status).toBe("submitted");
 });

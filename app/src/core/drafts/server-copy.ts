@@ -49,7 +49,7 @@ function omitInvalidFields(fields: OrderFields): Partial<OrderFields> {
 }
 
 export function createServerCopy(
-  { api, instances, queryClient }: SyncDependencies,
+  { api, instances, queryClient, mediaCache }: SyncDependencies,
   { collection, getDraft, readStoredDraft, storeChange }: DraftRepository,
 ): ServerCopy {
   const placedStore = createStore<readonly string[]>(() => []);
@@ -100,6 +100,16 @@ export function createServerCopy(
     }
   }
 
+  async function cacheDraftFiles(order: OrderDetail): Promise<void> {
+    const localFiles = Object.values(getDraft(order.id)?.media ?? {});
+    await Promise.all(
+      order.media.map(async (media) => {
+        const localFile = localFiles.find(({ id }) => id === media.id);
+        if (localFile) await mediaCache.addLocalFile(media, localFile.path);
+      }),
+    );
+  }
+
   return {
     placedStore,
     runLocked: (draftId, task) =>
@@ -124,6 +134,7 @@ export function createServerCopy(
     async settlePlacedOrder(order) {
       const { id, revision, number: orderNumber } = order;
       await cacheOrder(queryClient, order);
+      await cacheDraftFiles(order);
       void refreshPatients(queryClient);
       if (getDraft(id)) placedStore.setState((ids) => [...ids, id], true);
       await storeChange(id, (draft) =>

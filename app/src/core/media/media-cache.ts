@@ -13,6 +13,11 @@ export interface MediaCache {
     media: MediaReference,
     size: MediaSize,
   ) => Promise<string>;
+  /** Copies in a file that this device uploaded, so that it needs no download. Never rejects. */
+  readonly addLocalFile: (
+    media: MediaReference,
+    sourcePath: string,
+  ) => Promise<void>;
   readonly listOrderIds: () => Promise<string[]>;
   /** Never rejects. */
   readonly evictOrder: (orderId: string) => Promise<void>;
@@ -29,13 +34,25 @@ export function createMediaCache(
     `${directory}/${orderId}`;
   let isClosed = false;
 
-  async function downloadIfMissing(
-    mediaId: string,
+  function getMediaPath(
+    { id, orderId, mime }: MediaReference,
     size: MediaSize,
-    path: string,
+  ): string {
+    const extension = mime === "application/pdf" ? "pdf" : "jpg";
+    return `${getOrderDirectory(orderId)}/${id}-${size}.${extension}`;
+  }
+
+  async function downloadIfMissing(
+    media: MediaReference,
+    size: MediaSize,
   ): Promise<string> {
+    const path = getMediaPath(media, size);
     if (await files.exists(path)) return path;
-    await api.downloadMedia(mediaId, size, path);
+    const fullSizePath = getMediaPath(media, "full");
+    if (size === "thumb" && (await files.exists(fullSizePath)))
+      return fullSizePath;
+
+    await api.downloadMedia(media.id, size, path);
     // A download that outlives a sign-out must not leave a photo behind.
     if (isClosed) await files.remove(path);
     return path;
@@ -44,17 +61,29 @@ export function createMediaCache(
   return {
     getOrderDirectory,
 
-    fetchMedia({ id, orderId, mime }, size) {
-      const extension = mime === "application/pdf" ? "pdf" : "jpg";
-      const path = `${getOrderDirectory(orderId)}/${id}-${size}.${extension}`;
+    fetchMedia(media, size) {
+      const path = getMediaPath(media, size);
       let pendingFetch = pendingFetches.get(path);
       if (!pendingFetch) {
-        pendingFetch = downloadIfMissing(id, size, path).finally(() =>
+        pendingFetch = downloadIfMissing(media, size).finally(() =>
           pendingFetches.delete(path),
         );
         pendingFetches.set(path, pendingFetch);
       }
       return pendingFetch;
+    },
+
+    async addLocalFile(media, sourcePath) {
+      const path = getMediaPath(media, "full");
+      try {
+        // A kill during an earlier call can have left part of the file.
+        await files.remove(path);
+        await files.copy(sourcePath, path);
+        if (isClosed) await files.remove(path);
+      } catch {
+        // The file is downloaded instead.
+        await removeUnusedFiles(files, [path]);
+      }
     },
 
     listOrderIds: () => files.listDirectory(directory),
