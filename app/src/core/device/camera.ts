@@ -5,6 +5,8 @@ import type { DecodedImage, GrayscaleImage, PixelSize } from "./images";
 /** Width divided by height, of the viewfinder and of every captured photo. */
 export const VIEWFINDER_ASPECT_RATIO = 3 / 4;
 
+export const PREVIEW_SAMPLE_SIZE: PixelSize = { width: 48, height: 64 };
+
 export type CameraFacing = "back" | "front";
 export type CameraFailure = "denied" | "absent" | "busy";
 
@@ -17,7 +19,7 @@ export interface CameraCapabilities {
 export interface CameraHandle {
   /** The area that the preview shows, the same way up, and never mirrored. */
   capturePhoto(): Promise<DecodedImage>;
-  /** A small sample of the preview, or null where the device provides none. */
+  /** The preview at `PREVIEW_SAMPLE_SIZE`, or null where the device provides none. */
   samplePreview(): Promise<GrayscaleImage | null>;
 }
 

@@ -5,4 +5,5 @@ export * from "./grayscale";
 export type * from "./images";
 export type * from "./keyboard";
 export type * from "./pickers";
+export * from "./sizing";
 export * from "./use-device";

@@ -3,7 +3,7 @@ import type { DecodedImage, ImageFormat } from "./images";
 
 /** A file outside the file store. The system may delete it, so import it at once. */
 export interface PickedFile {
-  /** For display only: pickers report wrong extensions, so the bytes decide the format. */
+  /** For display only, and empty when unknown. Pickers report wrong extensions, so the bytes decide the format. */
   readonly name: string;
   readonly byteCount: number;
   /** Reads at most `length` bytes from `offset`. */

@@ -11,6 +11,7 @@ import {
 } from "react-native-nitro-image";
 import {
   convertToGrayscale,
+  limitLongEdge,
   type CropRectangle,
   type GrayscaleImage,
   type PixelLayout,
@@ -89,12 +90,7 @@ export function cropBitmap(
 
 /** Runs first on a full-resolution image, so that later steps copy far fewer pixels. */
 export function shrinkToPhotoSize(bitmap: Bitmap): Promise<Bitmap> {
-  const { width, height } = bitmap;
-  const scale = Math.min(1, PHOTO_LONG_EDGE_PX / Math.max(width, height));
-  return resizeBitmap(bitmap, {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  });
+  return resizeBitmap(bitmap, limitLongEdge(bitmap, PHOTO_LONG_EDGE_PX));
 }
 
 export async function flattenOnWhite(bitmap: Bitmap): Promise<Bitmap> {

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import type { CameraPhotoOutput, CameraRef } from "react-native-vision-camera";
 import {
   getViewfinderCrop,
+  PREVIEW_SAMPLE_SIZE,
   type DecodedImage,
   type GrayscaleImage,
 } from "../../core/device";
@@ -13,8 +14,6 @@ import {
   shrinkToPhotoSize,
 } from "./bitmap-operations";
 import { wrapBitmap } from "./phone-images";
-
-const PREVIEW_SAMPLE_SIZE = { width: 48, height: 64 };
 
 export async function captureViewfinderPhoto(
   photoOutput: CameraPhotoOutput,

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "@sayem314/react-native-keep-awake";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import {
   getDefaultCameraDevice,
@@ -26,6 +27,7 @@ export function PhoneCameraPreview({
   ...streamProps
 }: CameraPreviewProps): ReactNode {
   const [devices, setDevices] = useState<CameraDevice[]>([]);
+  useKeepAwake();
 
   const applyAccess = useEffectEvent((access: CameraAccess) => {
     if (Array.isArray(access)) setDevices(access);

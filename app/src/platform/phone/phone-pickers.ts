@@ -24,8 +24,9 @@ async function parseImagePickerResponse(
   if (errorCode === "permission") return { status: "denied" };
 
   const files = await Promise.all(
-    assets.flatMap(({ uri, fileName }) =>
-      uri ? [openPickedFile(convertUriToPath(uri), fileName ?? "")] : [],
+    // An asset's `fileName` is often a generated UUID, which means nothing to a user.
+    assets.flatMap(({ uri }) =>
+      uri ? [openPickedFile(convertUriToPath(uri), "")] : [],
     ),
   );
   // Android's fallback picker, on devices without the photo picker, ignores the limit.

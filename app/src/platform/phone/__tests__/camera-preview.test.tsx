@@ -1,3 +1,4 @@
+import { useKeepAwake } from "@sayem314/react-native-keep-awake";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { onPermissionGranted } from "../camera-permission";
@@ -21,6 +22,9 @@ import {
 jest.mock("@dr.pogodin/react-native-fs", () =>
   jest.requireActual("../../../../../dev/phone/fake-native-fs"),
 );
+jest.mock("@sayem314/react-native-keep-awake", () => ({
+  useKeepAwake: jest.fn(),
+}));
 jest.mock("react-native-nitro-image", () =>
   jest.requireActual("./fake-nitro-image"),
 );
@@ -62,6 +66,12 @@ afterEach(() => {
 
 describe.each(PLATFORMS)("camera on %s", (platform) => {
   beforeEach(() => selectPlatform(platform));
+
+  it("keeps the screen awake", async () => {
+    await renderPreview();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
 
   it("reports its capabilities when the preview starts", async () => {
     const { onReady } = await renderPreview();
