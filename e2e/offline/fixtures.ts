@@ -14,28 +14,7 @@ import { startNetworkRelay } from "./network-relay";
 
 export const OFFLINE_BANNER = "You're offline — your draft is saved";
 
-/** Waits until a stored JSON file whose path contains `pathPart` contains `text`. */
-export async function waitUntilStored(page, pathPart, text) {
-  const readFiles = () =>
-    page.evaluate(async (part) => {
-      const getResult = (request) =>
-        new Promise((resolve) => {
-          request.onsuccess = () => resolve(request.result);
-        });
-      const database = await getResult(indexedDB.open("solewright-files"));
-      const files = database.transaction("files").objectStore("files");
-      const [paths, blobs] = await Promise.all(
-        [files.getAllKeys(), files.getAll()].map(getResult),
-      );
-      database.close();
-      const matches = blobs.filter(
-        (_, index) =>
-          paths[index].includes(part) && paths[index].endsWith(".json"),
-      );
-      return new Blob(matches).text();
-    }, pathPart);
-  await expect.poll(readFiles).toContain(text);
-}
+export { waitUntilStored } from "../support/stored-files";
 
 export const test = baseTest.extend({
   serviceWorkers: "allow",

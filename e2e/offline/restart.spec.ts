@@ -1,10 +1,4 @@
 import { GUIDED_SLOTS } from "@solewright/domain";
-import {
-  createPhotoFiles,
-  getRegion,
-  recordPayment,
-  waitForPhotos,
-} from "../orders/fixtures";
 import { CLINIC_ADDRESS, expect, placeOrder } from "../support";
 import {
   getPhotoTile,
@@ -13,6 +7,13 @@ import {
   pickSamplePhotos,
   takePhotos,
 } from "../support/camera";
+import {
+  createPhotoFiles,
+  getRegion,
+  recordPayment,
+  waitForPhotos,
+} from "../support/order-detail";
+import { waitUntilStored } from "../support/stored-files";
 import {
   addNewPatient,
   advanceToStep,
@@ -25,7 +26,7 @@ import {
   startOrder,
   submitOrder,
 } from "../support/wizard";
-import { OFFLINE_BANNER, test, waitUntilStored } from "./fixtures";
+import { OFFLINE_BANNER, test } from "./fixtures";
 
 test("check 9: an offline draft resumes at the same step after the browser is closed and reopened", async ({
   page,

@@ -1,8 +1,9 @@
 import { cp, readdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { expect } from "../support";
+import { waitUntilStored } from "../support/stored-files";
 import { advanceToStep, getTextbox, startOrder } from "../support/wizard";
-import { test as deviceTest, waitUntilStored } from "./fixtures";
+import { test as deviceTest } from "./fixtures";
 
 const test = deviceTest.extend({
   /** A private copy of the build, without the precompressed files that would hide a change. */

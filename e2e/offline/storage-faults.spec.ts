@@ -1,8 +1,9 @@
 import { GUIDED_SLOTS } from "@solewright/domain";
 import { deleteStaleDrafts } from "../../server/src/orders/draft-queries";
-import { createPhotoFiles, damageStoredRecords } from "../orders/fixtures";
 import { addPatient, createColleague, expect } from "../support";
 import { getPhotoTile, pickFiles, pickSamplePhotos } from "../support/camera";
+import { createPhotoFiles } from "../support/order-detail";
+import { damageStoredRecords, waitUntilStored } from "../support/stored-files";
 import {
   advanceToStep,
   expectStep,
@@ -15,7 +16,7 @@ import {
   startOrder,
   submitOrder,
 } from "../support/wizard";
-import { OFFLINE_BANNER, test, waitUntilStored } from "./fixtures";
+import { OFFLINE_BANNER, test } from "./fixtures";
 
 /** Lowers Chromium's own storage quota. Returns a function that restores it. */
 async function exhaustQuota(page) {

@@ -1,5 +1,5 @@
-import { getRegion, recordPayment } from "../orders/fixtures";
 import { expect, placeOrder } from "../support";
+import { getRegion, recordPayment } from "../support/order-detail";
 import { advanceToStep, getTextbox, startOrder } from "../support/wizard";
 import { test } from "./fixtures";
 
