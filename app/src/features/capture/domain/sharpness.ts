@@ -9,13 +9,21 @@ const COARSE_STEP_PX = 4;
 const NOISE_LUMA = 4;
 /** Keeps a tile without any edge from scoring on its noise. */
 const MIN_CONTRAST_LUMA = 20;
-/** Sharp photos score over 0.4; a blur of 0.6% of the long edge scores under 0.17. */
+/** Usable photos score over 0.25; a blur of 0.6% of the long edge scores under 0.17. */
 const MIN_SHARPNESS = 0.2;
+
+const DIRECTIONS = [
+  { x: 1, y: 0 },
+  { x: 0, y: 1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+];
+type Direction = (typeof DIRECTIONS)[number];
 
 /**
  * The peak curvature over one pixel, relative to that over `COARSE_STEP_PX`. It is
  * near 1 for a crisp edge and near 0 for a soft one, whatever the edge's contrast.
- * `stride` is the index distance between neighbors along the measured axis.
+ * `stride` is the index distance between neighbors in the measured direction.
  */
 function measureTile(
   { pixels, width, height }: GrayscaleImage,
@@ -46,10 +54,13 @@ function measureTile(
   return (finePeak - NOISE_LUMA) / coarsePeak;
 }
 
-function hasSharpTile(image: GrayscaleImage, stride: number): boolean {
+function hasSharpTile(image: GrayscaleImage, { x, y }: Direction): boolean {
+  const stride = y * image.width + x;
+  // A diagonal step is longer, so the same blur scores higher.
+  const threshold = MIN_SHARPNESS * Math.hypot(x, y);
   for (let top = COARSE_STEP_PX; top < image.height; top += TILE_PX) {
     for (let left = COARSE_STEP_PX; left < image.width; left += TILE_PX) {
-      if (measureTile(image, left, top, stride) >= MIN_SHARPNESS) return true;
+      if (measureTile(image, left, top, stride) >= threshold) return true;
     }
   }
   return false;
@@ -57,8 +68,8 @@ function hasSharpTile(image: GrayscaleImage, stride: number): boolean {
 
 /**
  * One sharp tile is enough, so a plain floor or a soft background does not count
- * against a photo. Each axis is tested, because camera shake can blur only one.
+ * against a photo. Each direction is tested, because camera shake blurs only one.
  */
 export function isBlurred(image: GrayscaleImage): boolean {
-  return !hasSharpTile(image, 1) || !hasSharpTile(image, image.width);
+  return !DIRECTIONS.every((direction) => hasSharpTile(image, direction));
 }
