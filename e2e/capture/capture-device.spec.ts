@@ -4,7 +4,7 @@ import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
 import { auditScreen, expect } from "../support";
 import { getPhotoTile, getShutter } from "../support/camera";
 import { getButton } from "../support/wizard";
-import { openCamera, pickPhoto, test } from "./fixtures";
+import { openCamera, pickPhotos, test } from "./fixtures";
 
 // Chromium's own capture device exercises the real getUserMedia, constraints and permissions.
 test.use({
@@ -48,7 +48,7 @@ test.describe("with the permission denied", () => {
     await expect(getButton(page, "Open settings")).toBeVisible();
     await auditScreen(page, "camera-denied");
 
-    await pickPhoto(page, await renderSamplePhoto("foot_medial_r"));
+    await pickPhotos(page, await renderSamplePhoto("foot_medial_r"));
     await getButton(page, "Close camera").click();
 
     await expect(getPhotoTile(page, "foot_medial_r", "uploaded")).toBeVisible();

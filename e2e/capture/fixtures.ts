@@ -55,10 +55,17 @@ export async function openCamera(page, slot = "foot_top_l") {
   await expect(getShutter(page)).toBeEnabled();
 }
 
-export function pickPhoto(page, buffer, file = {}) {
-  return pickFiles(page, getButton(page, "Choose from gallery"), [
-    { name: "photo.jpg", buffer, ...file },
-  ]);
+/** Every file is named .jpg and typed image/jpg, whatever it holds. */
+export function pickPhotos(page, ...buffers) {
+  return pickFiles(
+    page,
+    getButton(page, "Choose from gallery"),
+    buffers.map((buffer) => ({
+      name: "photo.jpg",
+      mimeType: "image/jpg",
+      buffer,
+    })),
+  );
 }
 
 export function countLiveTracks(page) {

@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { auditScreen, expect } from "../support";
 import { getPhotoTile, pickFiles, takePhotos } from "../support/camera";
 import { expectStep, getButton } from "../support/wizard";
-import { pickPhoto, test } from "./fixtures";
+import { pickPhotos, test } from "./fixtures";
 import {
   createQuadrantImage,
   readCornerColors,
@@ -20,23 +20,17 @@ function pollWidth(downloadFile) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await pickPhoto(page, await createQuadrantImage().jpeg().toBuffer());
+  await pickPhotos(page, await createQuadrantImage().jpeg().toBuffer());
   await getPhotoTile(page, "foot_top_l", "uploaded").click();
 });
 
-test("Rotate turns the photo clockwise", async ({ page, downloadFile }) => {
-  await getButton(page, "Rotate").click();
-
-  await pollCorners(downloadFile).toEqual(["blue", "red", "yellow", "green"]);
-});
-
-test("two quick taps on Rotate turn the photo twice", async ({
+test("each of three quick taps on Rotate turns the photo clockwise", async ({
   page,
   downloadFile,
 }) => {
-  await getButton(page, "Rotate").dblclick();
+  await getButton(page, "Rotate").click({ clickCount: 3 });
 
-  await pollCorners(downloadFile).toEqual(["yellow", "blue", "green", "red"]);
+  await pollCorners(downloadFile).toEqual(["green", "yellow", "red", "blue"]);
 });
 
 test("Flip mirrors the photo", async ({ page, downloadFile }) => {

@@ -3,7 +3,8 @@ import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
 import { auditScreen, expect } from "../support";
 import { getPhotoTile, pickFiles, pickSamplePhotos } from "../support/camera";
 import { getButton } from "../support/wizard";
-import { test } from "./fixtures";
+import { pickPhotos, test } from "./fixtures";
+import { createQuadrantImage } from "./test-images";
 
 const UPLOAD_URL = "**/orders/*/media";
 
@@ -33,15 +34,11 @@ test("a refused file leaves its slot empty and the other files in theirs", async
 test("a pick of more files than empty slots says that some were left out", async ({
   page,
 }) => {
-  const buffer = await renderSamplePhoto("shoe");
+  const buffer = await createQuadrantImage().jpeg().toBuffer();
 
-  await pickFiles(
-    page,
-    getButton(page, "Choose from gallery"),
-    PHOTO_SLOTS.map((name) => ({ name, buffer })),
-  );
+  await pickPhotos(page, ...Array(PHOTO_SLOTS.length + 1).fill(buffer));
 
-  await expect(page.getByText("There was room for 6 files")).toBeVisible();
+  await expect(page.getByText("There was room for 8 files")).toBeVisible();
 });
 
 test("a cancelled pick changes nothing", async ({ page }) => {

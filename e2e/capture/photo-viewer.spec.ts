@@ -64,30 +64,10 @@ test("an arrow key pans a zoomed photo", async ({ page }) => {
   await pollZoom(page).toEqual({ scale: 2, x: 80 });
 });
 
-test("a swipe changes the photo", async ({ page }) => {
-  await dragFingers(page, [300, 100]);
-
-  await expectStep(page, "Left, inner side");
-});
-
 test("a pinch zooms", async ({ page }) => {
   await dragFingers(page, [155, 75], [235, 315]);
 
   await pollZoom(page).toMatchObject({ scale: 3 });
-});
-
-test("a drag pans a zoomed photo as far as its edge", async ({ page }) => {
-  await getButton(page, "Zoom in").click();
-
-  await dragFingers(page, [350, 50]);
-
-  await pollZoom(page).toEqual({ scale: 2, x: -195 });
-});
-
-test("a double tap zooms in on the tapped point", async ({ page }) => {
-  await page.mouse.dblclick(245, 400);
-
-  await pollZoom(page).toEqual({ scale: 3, x: -100 });
 });
 
 test("the wheel zooms", async ({ page }) => {

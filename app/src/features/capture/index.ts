@@ -6,5 +6,6 @@ export { PhotoStrip } from "./components/photos/photo-strip";
 export { PressureScanPicker } from "./components/scan/pressure-scan-picker";
 export { PhotoViewer } from "./components/viewer/photo-viewer";
 export type { ViewerPhoto } from "./components/viewer/zoomable-photo";
+export { PHOTOGRAPHERS } from "./domain/guides";
 export type { PhotoReservation } from "./domain/photo-preparation";
 export { usePhotoImport } from "./hooks/use-photo-import";

@@ -1,7 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, render, screen, userEvent } from "@testing-library/react-native";
-import { useEffect, useEffectEvent } from "react";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { I18nextProvider } from "react-i18next";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { CameraRun } from "..";
@@ -20,8 +26,14 @@ const WINDOW_METRICS = {
 function renderPhoneCamera({ failure = null, pickStatus = "cancelled" } = {}) {
   const permissionGranted = createEmitter();
   const openSettings = jest.fn(async () => {});
+  const capturePhoto = jest.fn(() => new Promise(() => {}));
+  const pickFromGallery = jest.fn(async () => ({ status: pickStatus }));
 
-  function Preview({ onReady, onFailure }) {
+  function Preview({ ref, onReady, onFailure }) {
+    useImperativeHandle(ref, () => ({
+      capturePhoto,
+      samplePreview: async () => null,
+    }));
     const reportStart = useEffectEvent(() =>
       failure ? onFailure(failure) : onReady({}),
     );
@@ -36,9 +48,10 @@ function renderPhoneCamera({ failure = null, pickStatus = "cancelled" } = {}) {
       Preview,
       GravitySensor: () => null,
       openSettings,
+      playSignal() {},
       onPermissionGranted: permissionGranted.subscribe,
     },
-    pickers: { pickFromGallery: async () => ({ status: pickStatus }) },
+    pickers: { pickFromGallery },
   };
 
   render(
@@ -49,7 +62,11 @@ function renderPhoneCamera({ failure = null, pickStatus = "cancelled" } = {}) {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Camera">
                 {() => (
-                  <CameraRun slots={["foot_top_l", "foot_top_r"]} photos={{}} />
+                  <CameraRun
+                    slots={["foot_top_l", "foot_top_r"]}
+                    photos={{}}
+                    reservePhoto={() => ({ path: "photo.jpg" })}
+                  />
                 )}
               </Stack.Screen>
             </Stack.Navigator>
@@ -64,11 +81,12 @@ function renderPhoneCamera({ failure = null, pickStatus = "cancelled" } = {}) {
     failure = null;
     act(() => permissionGranted.emit());
   }
-  return { openSettings, grantPermission };
+  return { openSettings, capturePhoto, pickFromGallery, grantPermission };
 }
 
 const getButton = (name) => screen.getByRole("button", { name });
 
+jest.useFakeTimers();
 beforeEach(dismissFeedback);
 
 describe("with the camera permission denied", () => {
@@ -89,7 +107,46 @@ describe("with the camera permission denied", () => {
   });
 });
 
+it("shows no torch or level on a device without them", () => {
+  renderPhoneCamera();
+  expect(screen.queryByLabelText(/^(Torch|Level|Hold flat)$/)).toBeNull();
+});
+
+describe("the timer", () => {
+  const turnTimerOn = () =>
+    fireEvent.press(screen.getByRole("switch", { name: "Timer" }));
+
+  async function advanceSeconds(seconds) {
+    for (let elapsed = 0; elapsed < seconds; elapsed++)
+      await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+
+  it("takes no photo once it is stopped", async () => {
+    const { capturePhoto } = renderPhoneCamera();
+    turnTimerOn();
+    fireEvent.press(getButton("Start the timer"));
+    await advanceSeconds(9);
+    fireEvent.press(getButton("Stop the timer"));
+    await advanceSeconds(2);
+    expect(capturePhoto).not.toHaveBeenCalled();
+  });
+
+  it("cannot start during a capture", () => {
+    renderPhoneCamera();
+    fireEvent.press(getButton("Take photo"));
+    turnTimerOn();
+    expect(getButton("Start the timer")).toBeDisabled();
+  });
+});
+
 describe("the gallery button", () => {
+  it("does nothing during a capture", () => {
+    const { pickFromGallery } = renderPhoneCamera();
+    fireEvent.press(getButton("Take photo"));
+    fireEvent.press(getButton("Gallery"));
+    expect(pickFromGallery).not.toHaveBeenCalled();
+  });
+
   it("explains a denied photo library and leaves the camera working", async () => {
     renderPhoneCamera({ pickStatus: "denied" });
     await userEvent.press(getButton("Gallery"));
@@ -102,6 +159,8 @@ describe("the gallery button", () => {
   it("shows a message when the picker fails", async () => {
     renderPhoneCamera({ pickStatus: "failed" });
     await userEvent.press(getButton("Gallery"));
-    expect(screen.getByText(/didn't hand over a photo/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/couldn't be loaded from the gallery/),
+    ).toBeOnTheScreen();
   });
 });

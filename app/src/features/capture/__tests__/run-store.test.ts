@@ -61,6 +61,14 @@ describe("a camera run", () => {
     expect(run.getState().currentSlot).toBe("foot_medial_l");
   });
 
+  it("skips slots whose photo is still being prepared", () => {
+    const run = openRun({ preparingSlots: ["foot_top_l", "foot_top_r"] });
+    expect(run.getState()).toMatchObject({
+      currentSlot: "foot_medial_l",
+      remainingSlots: ["foot_medial_l"],
+    });
+  });
+
   it("returns to earlier empty slots after the last one", async () => {
     const run = openRun({ initialSlot: "foot_medial_l" });
     await run.addShot();
@@ -126,6 +134,30 @@ describe("a camera run", () => {
     expect(run.getState()).toMatchObject({
       currentSlot: "foot_top_l",
       isBusy: false,
+    });
+  });
+
+  it("discards a dark shot on Retake and stays on its slot", async () => {
+    const run = openRun();
+    const shot = run.addShot({ image: createImage(8, 30) });
+    (await run.waitUntil(({ review }) => review)).review.resolve(false);
+    await shot;
+    expect(run.reservations[0].attach).not.toHaveBeenCalled();
+    expect(run.getState().currentSlot).toBe("foot_top_l");
+  });
+
+  it("stops at a repeat of a shot that is still being stored", async () => {
+    const run = openRun();
+    void run.addShot({
+      image: createImage(8),
+      attach: () => new Promise(() => {}),
+    });
+    await run.waitUntil(({ isBusy }) => !isBusy);
+    void run.addShot({ image: createImage(8) });
+    const state = await run.waitUntil(({ review }) => review);
+    expect(state.review.defect).toEqual({
+      type: "duplicate",
+      otherSlot: "foot_top_l",
     });
   });
 

@@ -9,6 +9,7 @@ import {
   Row,
   useAnnouncement,
 } from "../../../components";
+import { joinParts } from "../../../core/i18n/text-formats";
 import { colors, metrics, space } from "../../../theme/tokens";
 
 interface DarkPageProps {
@@ -31,7 +32,7 @@ export function DarkPage({
   children,
 }: DarkPageProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const subtitle = subtitleParts.filter(Boolean).join(" · ");
+  const subtitle = joinParts(subtitleParts);
   useAnnouncement(title);
 
   return (

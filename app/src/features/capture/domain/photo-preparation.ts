@@ -1,10 +1,13 @@
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PX } from "@solewright/domain";
 import { Mutex } from "async-mutex";
-import type { DecodedImage, PixelSize } from "../../../core/device";
+import {
+  limitLongEdge,
+  type DecodedImage,
+  type PixelSize,
+} from "../../../core/device";
 import { computeFingerprint } from "./fingerprint";
 import type { PhotoSample } from "./photo-defects";
 import { SAMPLE_LONG_EDGE_PX } from "./sharpness";
-import { limitLongEdge } from "./sizing";
 
 export interface SavedPhoto extends PixelSize {
   readonly bytes: number;

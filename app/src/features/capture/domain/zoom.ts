@@ -1,5 +1,4 @@
-import type { PixelSize } from "../../../core/device";
-import { fitInside } from "./sizing";
+import { fitInside, type PixelSize } from "../../../core/device";
 
 export const MAX_SCALE = 8;
 

@@ -66,6 +66,8 @@ export function useRun({ reservePhoto, onFinish, ...options }: RunProps): Run {
     },
 
     async pickPhoto(source) {
+      // The shot in progress may stop for a review, which would discard the pick.
+      if (state.isBusy) return;
       await importFiles(await pickFiles(source), 1, (file) =>
         state.addShot({
           loadImage: () => decodePickedPhoto(file),

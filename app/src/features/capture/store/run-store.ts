@@ -11,7 +11,7 @@ import {
   type PhotoReservation,
 } from "../domain/photo-preparation";
 
-export interface SlotPhoto {
+interface SlotPhoto {
   readonly path: string;
   readonly fingerprint?: string;
 }
@@ -21,6 +21,8 @@ export interface RunOptions {
   /** When it has a photo already, the run retakes that one only. */
   readonly initialSlot?: PhotoSlot;
   readonly photos: BySlot<SlotPhoto>;
+  /** Slots whose photo is still being imported or copied. The run skips them. */
+  readonly preparingSlots?: readonly PhotoSlot[];
 }
 
 interface ShotRequest {
@@ -66,8 +68,11 @@ export function createRunStore({
   slots,
   initialSlot,
   photos,
+  preparingSlots = [],
 }: RunOptions): StoreApi<RunState> {
-  const emptySlots = slots.filter((slot) => !photos[slot]);
+  const emptySlots = slots.filter(
+    (slot) => !photos[slot] && !preparingSlots.includes(slot),
+  );
   const firstSlot = initialSlot ?? emptySlots[0] ?? slots[0];
   const knownPhotos = { ...photos };
   let isOpen = false;
@@ -125,7 +130,7 @@ export function createRunStore({
 
     return {
       currentSlot: firstSlot,
-      remainingSlots: photos[firstSlot] ? [firstSlot] : emptySlots,
+      remainingSlots: emptySlots.includes(firstSlot) ? emptySlots : [firstSlot],
       savingShots: [],
       isBusy: false,
       review: null,

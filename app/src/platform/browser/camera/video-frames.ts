@@ -1,6 +1,7 @@
 import {
   convertToGrayscale,
   getViewfinderCrop,
+  PREVIEW_SAMPLE_SIZE,
   RGBA_LAYOUT,
   type DecodedImage,
   type GrayscaleImage,
@@ -8,8 +9,6 @@ import {
 } from "../../../core/device";
 import type { BlobFileStore } from "../blob-file-store";
 import { createWhiteCanvas, wrapImageSource } from "../images/canvas-image";
-
-const SAMPLE_SIZE = { width: 48, height: 64 };
 
 /** Draws the part of the current frame that the viewfinder shows. Null when there is no frame. */
 function drawViewfinderArea(
@@ -50,13 +49,13 @@ export function captureVideoFrame(
 export function sampleVideoFrame(
   video: HTMLVideoElement | null,
 ): GrayscaleImage | null {
-  const context = drawViewfinderArea(video, SAMPLE_SIZE);
+  const context = drawViewfinderArea(video, PREVIEW_SAMPLE_SIZE);
   if (!context) return null;
   const { data } = context.getImageData(
     0,
     0,
-    SAMPLE_SIZE.width,
-    SAMPLE_SIZE.height,
+    PREVIEW_SAMPLE_SIZE.width,
+    PREVIEW_SAMPLE_SIZE.height,
   );
-  return convertToGrayscale(data, SAMPLE_SIZE, RGBA_LAYOUT);
+  return convertToGrayscale(data, PREVIEW_SAMPLE_SIZE, RGBA_LAYOUT);
 }

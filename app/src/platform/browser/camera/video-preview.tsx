@@ -14,6 +14,7 @@ import type { BlobFileStore } from "../blob-file-store";
 import { captureVideoFrame, sampleVideoFrame } from "./video-frames";
 import {
   classifyCameraError,
+  keepScreenAwake,
   readCapabilities,
   startVideoStream,
 } from "./video-stream";
@@ -77,6 +78,9 @@ export function createVideoPreview(
       startCamera(videoRef.current).catch((error) => {
         if (!signal.aborted) reportFailure(classifyCameraError(error));
       });
+      keepScreenAwake(signal).catch((error) =>
+        console.warn("Could not keep the screen awake", error),
+      );
       return () => controller.abort();
     }, [facing, isVisible]);
 

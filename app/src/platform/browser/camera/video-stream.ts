@@ -32,11 +32,22 @@ export async function startVideoStream(
   const [track] = stream.getVideoTracks();
   if (signal.aborted) track.stop();
   signal.throwIfAborted();
-  signal.addEventListener("abort", () => track.stop());
+  signal.addEventListener("abort", () => {
+    track.stop();
+    // The shutter would otherwise capture the last frame until the next stream starts.
+    video.srcObject = null;
+  });
 
   video.srcObject = stream;
   await video.play();
   return track;
+}
+
+/** Nobody touches a phone that stands on the floor for the timer. */
+export async function keepScreenAwake(signal: AbortSignal): Promise<void> {
+  const wakeLock = await navigator.wakeLock.request("screen");
+  if (signal.aborted) await wakeLock.release();
+  else signal.addEventListener("abort", () => void wakeLock.release());
 }
 
 export async function readCapabilities(

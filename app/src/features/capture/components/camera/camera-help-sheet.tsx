@@ -20,6 +20,7 @@ import { GuideOverlay } from "../drawings/guide-overlay";
 import { PositionDrawing } from "../drawings/position-drawing";
 import { PreparationTips } from "../preparation-tips";
 import { NumberedSteps } from "./numbered-steps";
+import { getSideNames } from "./side-names";
 
 interface IllustrationProps {
   readonly caption: string;
@@ -56,11 +57,10 @@ export function CameraHelpSheet({
   onClose,
 }: CameraHelpSheetProps): ReactElement {
   const { t } = useTranslation("capture");
-  const { view, side } = SLOT_GUIDES[slot];
+  const { view } = SLOT_GUIDES[slot];
   const steps = t(`guide.${view}.${photographer}.steps`, {
     returnObjects: true,
-    side: t(`side.${side}`),
-    otherSide: t(side === "left" ? "side.right" : "side.left"),
+    ...getSideNames(slot),
   });
 
   return (
@@ -95,7 +95,7 @@ export function CameraHelpSheet({
         >
           <GuideOverlay
             slot={slot}
-            orientation={getGuideOrientation(slot, photographer, false)}
+            {...getGuideOrientation(slot, photographer, false)}
             strokeWidth={4}
           />
         </Illustration>

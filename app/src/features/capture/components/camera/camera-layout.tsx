@@ -7,12 +7,11 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layoutStyles } from "../../../../components";
-import { VIEWFINDER_ASPECT_RATIO } from "../../../../core/device";
+import { fitInside, VIEWFINDER_ASPECT_RATIO } from "../../../../core/device";
 import { colors, radii, space } from "../../../../theme/tokens";
-import { fitInside } from "../../domain/sizing";
 
 /** On a shorter screen the mode switch would shrink the viewfinder, and is only in the help. */
-const MODE_SWITCH_MIN_HEIGHT = 740;
+const TALL_SCREEN_MIN_HEIGHT = 740;
 const PANEL_WIDTH = 360;
 
 interface CameraLayoutProps {
@@ -40,8 +39,7 @@ export function CameraLayout({
   const insets = useSafeAreaInsets();
   const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const isLandscape = width > height;
-  const hasRoomForModeSwitch =
-    height - insets.top - insets.bottom >= MODE_SWITCH_MIN_HEIGHT;
+  const isTall = height - insets.top - insets.bottom >= TALL_SCREEN_MIN_HEIGHT;
   const viewfinderSize = fitInside(
     { width: VIEWFINDER_ASPECT_RATIO, height: 1 },
     stageSize,
@@ -61,15 +59,17 @@ export function CameraLayout({
       <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.column, layoutStyles.grow]}
+          contentContainerStyle={[
+            styles.column,
+            layoutStyles.grow,
+            isTall && styles.tallColumn,
+          ]}
         >
           {review || (
             <>
               {hint}
               {strip}
-              {hasRoomForModeSwitch && (
-                <View style={styles.modeSwitch}>{modeSwitch}</View>
-              )}
+              {isTall && <View style={styles.modeSwitch}>{modeSwitch}</View>}
             </>
           )}
         </ScrollView>
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     width: "100%",
   },
-  modeSwitch: { flexGrow: 1, justifyContent: "center", paddingTop: space.sm },
+  tallColumn: { gap: space.sm },
+  modeSwitch: { flexGrow: 1, justifyContent: "center" },
 });

@@ -37,7 +37,7 @@ export function CameraRun({
   ...runProps
 }: CameraRunProps): ReactElement {
   const { t } = useTranslation("capture");
-  const { slots, photos } = runProps;
+  const { slots, photos, preparingSlots } = runProps;
   const run = useRun(runProps);
   const slot = run.currentSlot;
   const [photographer, setPhotographer] = useState(initialPhotographer);
@@ -73,13 +73,16 @@ export function CameraRun({
     <SlotStrip
       slots={slots}
       photos={photos}
+      preparingSlots={preparingSlots}
       run={run}
-      isLocked={isCountingDown}
+      disabled={isCountingDown}
     />
   );
+  // A countdown that began now could run on under the review and fill the next slot.
+  const blocksTimer = settings.isTimerOn && run.isBusy;
   const liveControls = (
     <ShutterControls
-      isReady={status.capabilities !== null}
+      isReady={status.capabilities !== null && !blocksTimer}
       isTimerOn={settings.isTimerOn}
       countdown={countdown}
       onTakePhoto={takePhoto}
@@ -127,7 +130,7 @@ export function CameraRun({
             />
           }
           controls={liveControls}
-          review={run.review && <ReviewControls {...run.review} />}
+          review={run.review && <ReviewControls slot={slot} {...run.review} />}
         >
           <LivePreview
             cameraRef={cameraRef}

@@ -5,7 +5,7 @@ import {
 } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { useCurrentUser, useSession } from "../../../../core/auth/use-session";
-import { useDraft } from "../../../../core/drafts";
+import { useDraft, useFilledKinds } from "../../../../core/drafts";
 import { toPhotoReservation } from "../../domain/draft-reservation";
 import { CameraRun } from "./camera-run";
 
@@ -26,6 +26,7 @@ export function DraftCamera({
   const { drafts, preferencesStore } = useSession();
   const { role } = useCurrentUser();
   const draft = useDraft(draftId);
+  const filledKinds = useFilledKinds(draftId);
   if (!draft) return null;
 
   const optionalSlot = OPTIONAL_SLOTS.find((slot) => slot === initialSlot);
@@ -40,6 +41,9 @@ export function DraftCamera({
       slots={optionalSlot ? [optionalSlot] : GUIDED_SLOTS}
       initialSlot={initialSlot}
       photos={draft.media}
+      preparingSlots={GUIDED_SLOTS.filter(
+        (slot) => filledKinds.includes(slot) && !draft.media[slot],
+      )}
       subjectName={role === "patient" ? undefined : draft.patient?.fullName}
       initialPhotographer={draft.wizard.photographer}
       onPhotographerChange={(photographer) =>

@@ -55,7 +55,7 @@ export function LivePreview({
         onReady={reportReady}
         onFailure={reportFailure}
       />
-      <GuideOverlay slot={slot} orientation={orientation} />
+      <GuideOverlay slot={slot} {...orientation} />
       {!capabilities && <StartingBadge />}
       {capabilities && showsControls && (
         <>

@@ -1,3 +1,4 @@
+import type { PhotoSlot } from "@solewright/domain";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,9 +12,11 @@ import {
   useAnnouncement,
 } from "../../../../components";
 import { colors, space } from "../../../../theme/tokens";
+import { SLOT_GUIDES } from "../../domain/guides";
 import { useFocusWhen } from "../../hooks/use-focus-when";
 import type { ShotReview } from "../../store/run-store";
 import { describeDefect } from "../defect-text";
+import { getSideNames } from "./side-names";
 
 /** Covers the preview, which keeps running so that a retake starts at once. */
 export function ReviewedPhoto({
@@ -31,12 +34,20 @@ export function ReviewedPhoto({
   );
 }
 
-export function ReviewControls({ defect, resolve }: ShotReview): ReactElement {
+export function ReviewControls({
+  slot,
+  defect,
+  resolve,
+}: ShotReview & { readonly slot: PhotoSlot }): ReactElement {
   const { t } = useTranslation("capture");
   const suggestedRef = useFocusWhen(true);
+  const { view } = SLOT_GUIDES[slot];
   const { title, advice } = defect
     ? describeDefect(defect)
-    : { title: t("review.title"), advice: t("review.advice") };
+    : {
+        title: t("review.title"),
+        advice: t(`guide.${view}.check`, getSideNames(slot)),
+      };
   useAnnouncement(title);
 
   const retake = { label: t("retake"), onPress: () => resolve(false) };
@@ -50,9 +61,9 @@ export function ReviewControls({ defect, resolve }: ShotReview): ReactElement {
     <View style={layoutStyles.grow}>
       <View role="alert" style={styles.message}>
         <Row>
-          {defect && <TriangleAlert size={20} color={colors.warningOnDark} />}
+          {defect && <TriangleAlert size={22} color={colors.warningOnDark} />}
           <AppText
-            variant="heading"
+            variant="figure"
             color={defect ? "warningOnDark" : "onDark"}
             isCentered
             style={styles.title}
@@ -83,13 +94,12 @@ export function ReviewControls({ defect, resolve }: ShotReview): ReactElement {
 
 const styles = StyleSheet.create({
   photo: { backgroundColor: colors.darkPage },
-
   message: {
     alignItems: "center",
     gap: space.xs,
     flexGrow: 1,
     justifyContent: "center",
-    paddingVertical: space.lg,
+    paddingVertical: space.md,
   },
   title: { flexShrink: 1 },
   // Covers the shutter's position, so that a repeated tap cannot keep a poor photo.

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../components";
 import { space } from "../../../../theme/tokens";
 import { SLOT_GUIDES, type Photographer } from "../../domain/guides";
+import { getSideNames } from "./side-names";
 
 interface SlotHintProps {
   readonly slot: PhotoSlot;
@@ -18,15 +19,13 @@ export function SlotHint({
   isCountingDown,
 }: SlotHintProps): ReactElement {
   const { t } = useTranslation("capture");
-  const { view, side } = SLOT_GUIDES[slot];
+  const { view } = SLOT_GUIDES[slot];
   return (
     <View style={styles.hint}>
       <AppText color="onDark" isCentered>
         {isCountingDown
           ? t("timer.hint")
-          : t(`guide.${view}.${photographer}.hint`, {
-              side: t(`side.${side}`),
-            })}
+          : t(`guide.${view}.${photographer}.hint`, getSideNames(slot))}
       </AppText>
     </View>
   );
@@ -37,7 +36,6 @@ const styles = StyleSheet.create({
   hint: {
     justifyContent: "center",
     minHeight: 56,
-    paddingBottom: space.sm,
-    paddingTop: space.xs,
+    paddingVertical: 6,
   },
 });

@@ -1,6 +1,6 @@
 import type { PhotoSlot } from "@solewright/domain";
 import Check from "lucide-react-native/icons/check";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { StoredImage, Touchable } from "../../../../components";
@@ -8,65 +8,89 @@ import { colors, radii, space } from "../../../../theme/tokens";
 import type { RunOptions, RunState } from "../../store/run-store";
 import { SlotDrawing } from "../drawings/slot-drawing";
 
-interface SlotStripProps extends Pick<RunOptions, "slots" | "photos"> {
+interface StripSlotProps {
+  readonly slot: PhotoSlot;
+  readonly path: string | undefined;
+  readonly isSaving: boolean;
+  readonly isCurrent: boolean;
+  readonly disabled: boolean;
+  readonly onSelect: (slot: PhotoSlot) => void;
+}
+
+const StripSlot = memo(function StripSlot({
+  slot,
+  path,
+  isSaving,
+  isCurrent,
+  disabled,
+  onSelect,
+}: StripSlotProps): ReactElement {
+  const { t } = useTranslation("capture");
+  const storedState = path ? "saved" : "empty";
+  const state = isSaving ? "saving" : storedState;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isCurrent}
+      aria-label={t(`strip.${state}`, { label: t(`slotTitle.${slot}`) })}
+      disabled={disabled}
+      onPress={() => onSelect(slot)}
+      style={[styles.slot, isCurrent && styles.currentSlot]}
+    >
+      {state === "empty" && (
+        <SlotDrawing
+          slot={slot}
+          color={isCurrent ? colors.guide : colors.mutedOnDark}
+          strokeWidth={10}
+        />
+      )}
+      {isSaving && <ActivityIndicator aria-hidden color={colors.onDark} />}
+      {!isSaving && path !== undefined && (
+        <>
+          <StoredImage
+            image={{ path }}
+            style={[StyleSheet.absoluteFill, styles.photo]}
+          />
+          <View style={styles.check}>
+            <Check size={12} strokeWidth={3} color={colors.darkPage} />
+          </View>
+        </>
+      )}
+    </Touchable>
+  );
+});
+
+interface SlotStripProps extends Omit<RunOptions, "initialSlot"> {
   readonly run: RunState;
-  readonly isLocked: boolean;
+  readonly disabled: boolean;
 }
 
 export function SlotStrip({
   slots,
   photos,
+  preparingSlots = [],
   run,
-  isLocked,
+  disabled,
 }: SlotStripProps): ReactElement {
   const { t } = useTranslation("capture");
-
-  function renderSlot(slot: PhotoSlot): ReactElement {
-    const isCurrent = slot === run.currentSlot;
-    const photo = photos[slot];
-    const storedState = photo ? "saved" : "empty";
-    const state = run.savingShots.some((shot) => shot.slot === slot)
-      ? "saving"
-      : storedState;
-
-    return (
-      <Touchable
-        key={slot}
-        role="radio"
-        aria-checked={isCurrent}
-        aria-label={t(`strip.${state}`, { label: t(`slotTitle.${slot}`) })}
-        disabled={isLocked}
-        onPress={() => run.selectSlot(slot)}
-        style={[styles.slot, isCurrent && styles.currentSlot]}
-      >
-        {state === "empty" && (
-          <SlotDrawing
-            slot={slot}
-            color={isCurrent ? colors.guide : colors.mutedOnDark}
-            strokeWidth={10}
-          />
-        )}
-        {state === "saving" && (
-          <ActivityIndicator aria-hidden color={colors.onDark} />
-        )}
-        {state === "saved" && photo && (
-          <>
-            <StoredImage
-              image={{ path: photo.path }}
-              style={[StyleSheet.absoluteFill, styles.photo]}
-            />
-            <View style={styles.check}>
-              <Check size={12} strokeWidth={3} color={colors.darkPage} />
-            </View>
-          </>
-        )}
-      </Touchable>
-    );
-  }
-
+  const savingSlots = [
+    ...preparingSlots,
+    ...run.savingShots.map(({ slot }) => slot),
+  ];
   return (
     <View role="radiogroup" aria-label={t("strip.label")} style={styles.strip}>
-      {slots.map(renderSlot)}
+      {slots.map((slot) => (
+        <StripSlot
+          key={slot}
+          slot={slot}
+          path={photos[slot]?.path}
+          isSaving={savingSlots.includes(slot)}
+          isCurrent={slot === run.currentSlot}
+          disabled={disabled}
+          onSelect={run.selectSlot}
+        />
+      ))}
     </View>
   );
 }

@@ -112,6 +112,8 @@ export function LightBadge({
   const Icon = isDark ? Moon : Sun;
   return (
     <Badge
+      // Each label is measured anew.
+      key={String(isDark)}
       corner="top"
       color={color}
       label={t(isDark ? "light.low" : "light.good")}

@@ -1,21 +1,20 @@
 import type { PhotoSlot } from "@solewright/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../../theme/tokens";
 import { SLOT_GUIDES, type GuideOrientation } from "../../domain/guides";
 import { FigureGroup, GUIDE_FIGURES, GuideCanvas } from "./slot-drawing";
 
-interface GuideOverlayProps {
+interface GuideOverlayProps extends GuideOrientation {
   readonly slot: PhotoSlot;
-  readonly orientation: GuideOrientation;
   readonly strokeWidth?: number;
 }
 
 /** A bright line over a dark halo, which keeps it visible on white paper. */
-export function GuideOverlay({
+export const GuideOverlay = memo(function GuideOverlay({
   slot,
-  orientation,
   strokeWidth = 2.5,
+  ...orientation
 }: GuideOverlayProps): ReactElement {
   const figures = GUIDE_FIGURES[SLOT_GUIDES[slot].view];
   return (
@@ -34,6 +33,6 @@ export function GuideOverlay({
       </GuideCanvas>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: "none" } });

@@ -1,19 +1,13 @@
-import { GUIDED_SLOTS, OPTIONAL_SLOTS } from "@solewright/domain";
+import { OPTIONAL_SLOTS, PHOTO_SLOTS } from "@solewright/domain";
 import Images from "lucide-react-native/icons/images";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
-import {
-  AppText,
-  Button,
-  layoutStyles,
-  Row,
-  useIsWide,
-} from "../../../../components";
+import { AppText, Button, layoutStyles, Row } from "../../../../components";
 import { useSession } from "../../../../core/auth/use-session";
 import { useFilledKinds } from "../../../../core/drafts";
-import { space } from "../../../../theme/tokens";
+import { metrics, space } from "../../../../theme/tokens";
 import {
   useDraftPhotos,
   type DraftPhotosProps,
@@ -30,24 +24,17 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
   const { t } = useTranslation("capture");
   const photos = useDraftPhotos(props);
   const filledKinds = useFilledKinds(props.draftId);
-  const isWide = useIsWide();
+  const isWide = useWindowDimensions().width >= metrics.formWidth;
   const { hasSeenCameraHelp } = useStore(useSession().preferencesStore);
 
-  const emptyGuidedSlots = GUIDED_SLOTS.filter(
-    (slot) => !filledKinds.includes(slot),
-  );
-  const emptyOptionalSlots = OPTIONAL_SLOTS.filter(
-    (slot) => !filledKinds.includes(slot),
-  );
-  const targetSlots =
-    emptyGuidedSlots.length > 0 ? emptyGuidedSlots : emptyOptionalSlots;
+  const emptySlots = PHOTO_SLOTS.filter((slot) => !filledKinds.includes(slot));
   const tips = !hasSeenCameraHelp && filledKinds.length === 0 && (
     <PreparationTips />
   );
 
   return (
     <>
-      <DropTarget onDrop={(files) => void photos.fillSlots(targetSlots, files)}>
+      <DropTarget onDrop={(files) => void photos.fillSlots(emptySlots, files)}>
         <View style={[styles.content, isWide && styles.wideContent]}>
           {!isWide && tips}
           <View style={isWide && styles.gridColumn}>
@@ -61,16 +48,16 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
                 <OptionalSlotCard key={slot} {...photos.getTileProps(slot)} />
               ))}
             </Row>
-            {targetSlots.length > 0 && (
+            {emptySlots.length > 0 && (
               <Button
                 variant="outlined"
                 isCompact
                 icon={Images}
                 label={t("chooseFromGallery")}
-                onPress={() => void photos.fillFromGallery(targetSlots)}
+                onPress={() => void photos.fillFromGallery(emptySlots)}
               />
             )}
-            {targetSlots.length > 1 && (
+            {emptySlots.length > 1 && (
               <AppText variant="secondary" color="muted" isCentered>
                 {t("grid.galleryHint")}
               </AppText>

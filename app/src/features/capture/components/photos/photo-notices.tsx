@@ -1,22 +1,20 @@
 import { PHOTO_SLOTS } from "@solewright/domain";
-import { useSyncExternalStore, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Button,
   layoutStyles,
-  Notice,
   Row,
   StoredImage,
   useAnnouncement,
 } from "../../../../components";
-import { useSession } from "../../../../core/auth/use-session";
-import { describeError } from "../../../../core/i18n/error-messages";
 import { colors, radii, space } from "../../../../theme/tokens";
 import type { DraftPhotos } from "../../hooks/use-draft-photos";
 import type { DefectHint } from "../../hooks/use-slot-import";
 import { describeDefect } from "../defect-text";
+import { UploadFailureNotice } from "../upload-failure-notice";
 
 interface PhotoNoticesProps {
   readonly photos: DraftPhotos;
@@ -67,26 +65,9 @@ function DefectNotice({
 
 /** Why an upload failed, and what looks wrong with a picked photo. */
 export function PhotoNotices({ photos }: PhotoNoticesProps): ReactElement {
-  const { t } = useTranslation(["capture", "common"]);
-  const { drafts } = useSession();
-  const uploadError = useSyncExternalStore(drafts.subscribeToSlots, () =>
-    PHOTO_SLOTS.map(
-      (slot) => drafts.getSlotStatus(photos.draftId, slot).error,
-    ).find(Boolean),
-  );
-
   return (
     <>
-      {uploadError !== undefined && (
-        <Notice
-          tone="danger"
-          message={t("uploadFailed", { reason: describeError(uploadError) })}
-          action={{
-            label: t("common:retry"),
-            onPress: () => drafts.retryUpload(photos.draftId),
-          }}
-        />
-      )}
+      <UploadFailureNotice draftId={photos.draftId} kinds={PHOTO_SLOTS} />
       {photos.hints.map((hint) => (
         <DefectNotice key={hint.path} hint={hint} photos={photos} />
       ))}

@@ -5,13 +5,13 @@ import { Notice, requestConfirmation } from "../../../../components";
 import { useSession } from "../../../../core/auth/use-session";
 import type { PickedFile } from "../../../../core/device";
 import { useDraftSlot } from "../../../../core/drafts";
-import { describeError } from "../../../../core/i18n/error-messages";
 import { space } from "../../../../theme/tokens";
 import type { PdfWarning } from "../../domain/file-import";
 import { storeScan } from "../../domain/scan-import";
 import { useFilePicker } from "../../hooks/use-file-picker";
 import { importFiles } from "../../hooks/use-photo-import";
 import { DropTarget } from "../drop-target";
+import { UploadFailureNotice } from "../upload-failure-notice";
 import { ScanCard } from "./scan-card";
 import { ScanSources } from "./scan-sources";
 
@@ -51,16 +51,7 @@ export function PressureScanPicker({
   return (
     <DropTarget onDrop={(files) => void importScan(files)}>
       <View style={styles.content}>
-        {status.state === "failed" && (
-          <Notice
-            tone="danger"
-            message={t("uploadFailed", { reason: describeError(status.error) })}
-            action={{
-              label: t("common:retry"),
-              onPress: () => drafts.retryUpload(draftId, KIND),
-            }}
-          />
-        )}
+        <UploadFailureNotice draftId={draftId} kinds={[KIND]} />
         {pdfWarning && (
           <Notice tone="warning" message={t(`scan.warning.${pdfWarning}`)} />
         )}

@@ -15,21 +15,10 @@ import {
 } from "../../../../components";
 import { useDevice } from "../../../../core/device";
 import type { DraftMedia, SlotStatus } from "../../../../core/drafts";
-import { i18n } from "../../../../core/i18n/i18n";
+import { formatByteCount, joinParts } from "../../../../core/i18n/text-formats";
 import { colors, radii, space } from "../../../../theme/tokens";
 import { UploadBadge } from "../photos/upload-badge";
 import { PhotoViewer } from "../viewer/photo-viewer";
-
-const KILOBYTE = 1024;
-
-function formatFileSize(byteCount: number): string {
-  const kilobytes = Math.ceil(byteCount / KILOBYTE);
-  return kilobytes < KILOBYTE
-    ? i18n.t("capture:scan.kilobytes", { size: kilobytes })
-    : i18n.t("capture:scan.megabytes", {
-        size: (kilobytes / KILOBYTE).toFixed(1),
-      });
-}
 
 function ImagePreview({ id, path }: DraftMedia): ReactElement {
   const { t } = useTranslation(["capture", "labels"]);
@@ -86,7 +75,6 @@ interface ScanCardProps {
 export function ScanCard({ status, onRemove }: ScanCardProps): ReactElement {
   const { t } = useTranslation(["capture", "common", "labels"]);
   const media = status.state === "preparing" ? undefined : status.media;
-  const stateLabel = t(`status.${status.state}`);
 
   return (
     <Card>
@@ -112,9 +100,10 @@ export function ScanCard({ status, onRemove }: ScanCardProps): ReactElement {
             color="muted"
             style={layoutStyles.fill}
           >
-            {media
-              ? `${stateLabel} · ${formatFileSize(media.bytes)}`
-              : stateLabel}
+            {joinParts([
+              t(`status.${status.state}`),
+              media && formatByteCount(media.bytes),
+            ])}
           </AppText>
           <TextButton
             icon={Trash}

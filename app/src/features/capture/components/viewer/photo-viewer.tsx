@@ -28,7 +28,7 @@ function ActionBar({
     group.length > 0 && (
       <View style={styles.actionGroup}>
         {group.map((action) => (
-          <RoundAction key={action.label} {...action} />
+          <RoundAction key={action.label} {...action} style={styles.action} />
         ))}
       </View>
     );
@@ -121,13 +121,13 @@ const styles = StyleSheet.create({
   actionBar: {
     flexDirection: "row",
     flexWrap: "wrap",
-    marginHorizontal: -space.sm,
-    gap: space.xs,
+    marginHorizontal: -space.md,
+    rowGap: space.xs,
   },
   actionGroup: {
     flexDirection: "row",
     flexGrow: 1,
-    gap: space.xs,
     justifyContent: "space-around",
   },
+  action: { minWidth: 51 },
 });

@@ -29,7 +29,6 @@ const DIRECTIONS_BY_KEY: Partial<Record<string, Vector>> = {
 interface ViewerToolbarProps {
   readonly store: ZoomStore;
   readonly hasOtherPhotos: boolean;
-
   readonly onStep: (indexOffset: number) => void;
 }
 

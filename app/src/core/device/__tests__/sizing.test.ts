@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { fitInside, limitLongEdge } from "../domain/sizing";
+import { fitInside, limitLongEdge } from "../sizing";
 
 const edge = fc.integer({ min: 1, max: 20_000 });
 const sizeArbitrary = fc.record({ width: edge, height: edge });
