@@ -1,4 +1,3 @@
-import { renderSamplePhoto } from "../../dev/sample-feet/render-sample-photo";
 import {
   test as baseTest,
   createClinician,
@@ -7,9 +6,12 @@ import {
   expect,
   placeOrder,
 } from "../support";
+import { getRegion } from "../support/order-detail";
 import { getButton, getTextbox } from "../support/wizard";
 
 export { auditScreen, expect, placeOrder } from "../support";
+export * from "../support/order-detail";
+export { damageStoredRecords } from "../support/stored-files";
 export { getButton, getTextbox, getVisibleText } from "../support/wizard";
 export { addFollowUpByApi, recordPaymentByApi } from "./order-activity";
 
@@ -56,23 +58,11 @@ export async function waitUntilLive(page) {
   ).toBeVisible();
 }
 
-export async function waitForPhotos(region, photoCount) {
-  await expect(region.locator("img")).toHaveCount(photoCount);
-}
-
 export async function disconnectNetwork(page) {
   await page.context().setOffline(true);
   await expect(
     page.getByRole("status").filter({ hasText: "You're offline" }).first(),
   ).toBeVisible();
-}
-
-export function getRegion(page, name) {
-  return page.getByRole("region", { name, exact: true });
-}
-
-export function getDialog(page, name) {
-  return page.getByRole("dialog", { name });
 }
 
 export function getRow(page, text) {
@@ -88,34 +78,10 @@ export async function chooseMenuAction(page, name) {
   await getButton(page, name).click();
 }
 
-export async function chooseCurrency(page, code) {
-  await page.getByRole("button", { name: /^Currency:/ }).click();
-  const searchBox = getDialog(page, "Currency").getByRole("searchbox");
-  await searchBox.fill(code);
-  await searchBox.press("Enter");
-}
-
-export async function recordPayment(page, amount, currency = "EUR") {
-  await getButton(page, "Record payment").click();
-  await getTextbox(page, "Amount").fill(amount);
-  await chooseCurrency(page, currency);
-  await page.getByRole("radio", { name: "Card" }).click();
-  await getButton(page, "Save payment").click();
-}
-
 export async function writeFollowUp(page, note) {
   await getButton(page, "Add follow-up").click();
   await getTextbox(page, "Note").fill(note);
   await getButton(page, "Send follow-up").click();
-}
-
-export async function createPhotoFiles(fileCount) {
-  const buffer = await renderSamplePhoto("shoe");
-  return Array.from({ length: fileCount }, (_, index) => ({
-    name: `photo-${index}.jpg`,
-    mimeType: "image/jpeg",
-    buffer,
-  }));
 }
 
 /** Inserts submitted orders without files, named "Patient 1" onwards, and returns their ids. */
@@ -128,26 +94,4 @@ export async function insertOrderCopies(backend, order, orderCount) {
     [order.id, orderCount],
   );
   return rows.map(({ id }) => id);
-}
-
-/** Overwrites the browser's stored JSON files whose path contains `pathPart`. */
-export function damageStoredRecords(page, pathPart) {
-  return page.evaluate(
-    (part) =>
-      new Promise((resolve) => {
-        const request = indexedDB.open("solewright-files");
-        request.onsuccess = () => {
-          const transaction = request.result.transaction("files", "readwrite");
-          const files = transaction.objectStore("files");
-          files.getAllKeys().onsuccess = ({ target }) => {
-            const paths = target.result.filter(
-              (path) => path.includes(part) && path.endsWith(".json"),
-            );
-            for (const path of paths) files.put(new Blob(["{"]), path);
-          };
-          transaction.oncomplete = () => resolve(request.result.close());
-        };
-      }),
-    pathPart,
-  );
 }

@@ -31,10 +31,10 @@ test("check 8: 120.00 EUR and 30.00 EUR add up to 150.00 EUR", async ({
   await expect(getPaidTotal(labPage)).toHaveText("150.00 EUR");
 });
 
-test("leaving an invalid amount does not move the control that is being pressed", async ({
+test("a press that blurs an invalid amount shows the error and still reaches its control", async ({
   orderPage: page,
 }) => {
-  // At this height the sheet scrolls, so a new error would push the controls down.
+  // At this height the sheet scrolls, so a new error pushes the controls down.
   await page.setViewportSize({ width: 360, height: 640 });
   await getButton(page, "Record payment").click();
   await getTextbox(page, "Amount").fill("1,200");
@@ -42,6 +42,9 @@ test("leaving an invalid amount does not move the control that is being pressed"
   await page.getByRole("radio", { name: "Cash" }).click({ delay: 200 });
 
   await expect(page.getByRole("radio", { name: "Cash" })).toBeChecked();
+  await expect(page.getByRole("alert")).toContainText(
+    "could mean thousands or decimals",
+  );
 });
 
 test("an empty form names each missing field", async ({ orderPage: page }) => {

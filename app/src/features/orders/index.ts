@@ -21,7 +21,6 @@ export {
   formatMediaKind,
   formatProducts,
   formatShoe,
-  joinParts,
 } from "./domain/order-formats";
 export {
   getOrderQueryOptions,

@@ -18,6 +18,7 @@ import {
   useIsWide,
 } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
+import { joinParts } from "../../../core/i18n/text-formats";
 import { useRemainingFileCount } from "../hooks/use-remaining-file-count";
 import { useStagedPhotos } from "../hooks/use-staged-photos";
 import { StagedPhotosField } from "./staged-photos-field";
@@ -77,7 +78,9 @@ export function AddFollowUpSheet({
       canSaveOffline
       onClose={onClose}
     >
-      <AppText color="muted">{`${order.number} · ${order.patientName}`}</AppText>
+      <AppText color="muted">
+        {joinParts([order.number, order.patientName])}
+      </AppText>
       <FormTextField
         control={form.control}
         name="note"

@@ -1,6 +1,7 @@
 import { getFollowUpMedia, type OrderDetail } from "@solewright/domain";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AppText, Card, Notice } from "../../../components";
 import { useCurrentUser } from "../../../core/auth/use-session";
 import { DeleteFollowUpButton } from "./delete-follow-up-button";
@@ -29,13 +30,20 @@ export function FollowUpsCard({
 }: FollowUpsCardProps): ReactElement {
   const { t } = useTranslation("followUps");
   const user = useCurrentUser();
+  const isEmpty = order.followUps.length === 0 && !hasQueuedFollowUp;
 
   return (
-    <Card title={t("title")} role="region" aria-label={t("title")}>
-      {!isLoaded && <AppText color="muted">{t("notLoaded")}</AppText>}
-      {isLoaded && order.followUps.length === 0 && !hasQueuedFollowUp && (
-        <AppText color="muted">{t("none")}</AppText>
-      )}
+    <Card role="region" aria-label={t("title")}>
+      <View>
+        <AppText variant="heading" headingLevel={2}>
+          {t("title")}
+        </AppText>
+        {(isEmpty || !isLoaded) && (
+          <AppText variant="secondary" color="muted">
+            {isLoaded ? t("none") : t("notLoaded")}
+          </AppText>
+        )}
+      </View>
       {order.followUps.map((followUp) => (
         <FollowUpEntry
           key={followUp.id}

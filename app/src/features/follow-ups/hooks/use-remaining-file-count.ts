@@ -1,6 +1,5 @@
 import { LIMITS, type OrderDetail } from "@solewright/domain";
-import { useOutboxItems } from "../../../core/outbox";
-import { listPhotos } from "../../../core/outbox/outbox-item";
+import { listPhotos, useOutboxItems } from "../../../core/outbox";
 
 /** How many more files `order` takes once this device's queued photos have arrived. */
 export function useRemainingFileCount(order: OrderDetail): number {

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PersonRow } from "../../../components";
+import { joinParts } from "../../../core/i18n/text-formats";
 import {
   formatElapsedTime,
-  joinParts,
   OrderStatusLine,
   type OrderRowProps,
 } from "../../orders";

@@ -13,8 +13,9 @@ import {
 } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
 import { describeValidationError } from "../../../core/i18n/error-messages";
+import { joinParts } from "../../../core/i18n/text-formats";
 import { useRemainingFileCount } from "../../follow-ups";
-import { joinParts, type OrderOverlayProps } from "../../orders";
+import { type OrderOverlayProps } from "../../orders";
 import { SlotPicker } from "./slot-picker";
 
 export function RetakeRequestSheet({

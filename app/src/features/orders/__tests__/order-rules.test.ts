@@ -1,11 +1,8 @@
 import { formatOrderNumber } from "@solewright/domain";
 import fc from "fast-check";
+import { formatByteCount } from "../../../core/i18n/text-formats";
 import { insertByNumber } from "../domain/list-positions";
-import {
-  formatByteCount,
-  formatElapsedTime,
-  formatShoeSize,
-} from "../domain/order-formats";
+import { formatElapsedTime, formatShoeSize } from "../domain/order-formats";
 
 it("returns a removed order to its index in either sort direction", () => {
   const sequenceNumbers = fc.uniqueArray(

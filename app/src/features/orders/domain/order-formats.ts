@@ -9,20 +9,14 @@ import type {
 } from "@solewright/domain";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { i18n } from "../../../core/i18n/i18n";
+import { joinParts } from "../../../core/i18n/text-formats";
 
-const BYTES_PER_KB = 1024;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 
 // Each label falls back to the raw value, which a newer server may have added.
 const getLabel = i18n.getFixedT(null, "labels");
 const t = i18n.getFixedT(null, "orders");
-
-export function joinParts(
-  parts: readonly (string | null | undefined | false)[],
-): string {
-  return parts.filter(Boolean).join(" · ");
-}
 
 export function formatStatus(status: OrderStatus): string {
   return getLabel(`status.${status}`, status);
@@ -86,15 +80,6 @@ export function formatMediaLabel({ kind, replacesSlot }: Media): string {
   return replacesSlot
     ? t("format.retake", { slot: formatMediaKind(replacesSlot) })
     : formatMediaKind(kind);
-}
-
-export function formatByteCount(byteCount: number): string {
-  const kilobytes = Math.ceil(byteCount / BYTES_PER_KB);
-  return kilobytes < BYTES_PER_KB
-    ? t("format.kilobytes", { size: kilobytes })
-    : t("format.megabytes", {
-        size: Number((kilobytes / BYTES_PER_KB).toFixed(1)),
-      });
 }
 
 /** `4 min`, `2 h` or `3 days`. */

@@ -1,6 +1,9 @@
 import type { Order, PhotoSlot } from "@solewright/domain";
-import { useDamagedOutboxKeys, useOutboxItems } from "../../../core/outbox";
-import { listPhotos } from "../../../core/outbox/outbox-item";
+import {
+  listPhotos,
+  useDamagedOutboxKeys,
+  useOutboxItems,
+} from "../../../core/outbox";
 
 interface OutboxSummary {
   readonly hasRefusedItem: boolean;

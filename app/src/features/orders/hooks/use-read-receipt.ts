@@ -51,18 +51,25 @@ export function useReadReceipt(order: KnownOrder): ReadReceipt {
   useEffect(() => {
     if (!isVisible || wasOpened) return;
     let isCurrent = true;
-    // The cached order can predate the unread follow-up.
-    void session.queryClient
-      .fetchQuery(getOrderQueryOptions(session.api, orderId))
-      .then((currentOrder) =>
-        isCurrent ? markFollowUpsRead(session, currentOrder) : undefined,
-      )
-      .catch((error) =>
-        console.warn("Could not mark follow-ups as read", error),
-      )
-      .then(() => {
-        if (isCurrent) setWasOpened(true);
-      });
+
+    async function markCurrentFollowUpsRead(): Promise<void> {
+      try {
+        // The cached order can predate the unread follow-up.
+        const currentOrder = await session.queryClient.fetchQuery(
+          getOrderQueryOptions(session.api, orderId),
+        );
+        if (isCurrent) await markFollowUpsRead(session, currentOrder);
+      } catch (error) {
+        if (isCurrent)
+          console.warn(
+            `Could not mark the follow-ups of order ${orderId} as read`,
+            error,
+          );
+      }
+      if (isCurrent) setWasOpened(true);
+    }
+
+    void markCurrentFollowUpsRead();
     return () => {
       isCurrent = false;
     };

@@ -9,19 +9,18 @@ import {
   StateMessage,
   TitleBar,
 } from "../../../components";
-import { useDamagedDraftIds, useDrafts } from "../../../core/drafts";
 import { useRootNavigation } from "../../../core/routes";
 import { space } from "../../../theme/tokens";
 import { useClinic } from "../../clinic";
 import { OrdererOrderView } from "../components/detail/orderer-order-view";
 import { DraftCards } from "../components/drafts/draft-cards";
+import { useHasDraftCards } from "../components/drafts/use-has-draft-cards";
 import { EmptySearchMessage } from "../components/list/empty-search-message";
 import { OrderFilterChips } from "../components/list/filter-chips";
 import { OrderBrowser } from "../components/list/order-browser";
 import { ClinicOrderRow } from "../components/list/order-row";
 import { OrderSearchBox } from "../components/list/order-search-box";
 import { SelectableOrderList } from "../components/list/selectable-order-list";
-import { searchDrafts } from "../domain/order-filters";
 import { useOrderCounts } from "../hooks/order-queries";
 import { useOrderSearch } from "../hooks/use-order-search";
 
@@ -50,11 +49,9 @@ export function OrdersScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { data: clinic } = useClinic();
   const search = useOrderSearch("all");
-  const drafts = searchDrafts(useDrafts(), search.text);
-  const damagedIds = useDamagedDraftIds();
+  const hasDraftCards = useHasDraftCards(search.text);
   const { unread } = useOrderCounts();
-  const showsDrafts =
-    search.filterName === "all" && drafts.length + damagedIds.length > 0;
+  const showsDrafts = search.filterName === "all" && hasDraftCards;
 
   return (
     <OrderBrowser
@@ -79,11 +76,7 @@ export function OrdersScreen(): ReactElement {
         <SelectableOrderList
           listing={search}
           RowComponent={ClinicOrderRow}
-          header={
-            showsDrafts && (
-              <DraftCards drafts={drafts} damagedIds={damagedIds} />
-            )
-          }
+          header={showsDrafts && <DraftCards searchText={search.text} />}
           empty={
             search.isInitialList ? (
               <NoOrdersMessage />

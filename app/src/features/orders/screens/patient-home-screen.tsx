@@ -13,11 +13,11 @@ import {
   useIsWide,
 } from "../../../components";
 import { useCurrentUser } from "../../../core/auth/use-session";
-import { useDamagedDraftIds, useDrafts } from "../../../core/drafts";
 import { useRootNavigation } from "../../../core/routes";
 import { space } from "../../../theme/tokens";
 import { OrdererOrderView } from "../components/detail/orderer-order-view";
 import { DraftCards } from "../components/drafts/draft-cards";
+import { useHasDraftCards } from "../components/drafts/use-has-draft-cards";
 import { RetakeRequestCard } from "../components/home/retake-request-card";
 import {
   PreparationCard,
@@ -35,9 +35,8 @@ export function PatientHomeScreen(): ReactElement {
   const { displayName } = useCurrentUser();
   const listing = useOrderSearch("all");
   const orders = listing.orders ?? [];
-  const drafts = useDrafts();
-  const damagedIds = useDamagedDraftIds();
-  const isNewUser = orders.length + drafts.length + damagedIds.length === 0;
+  const hasDraftCards = useHasDraftCards();
+  const isNewUser = orders.length === 0 && !hasDraftCards;
 
   const scanButton = (
     <Button
@@ -54,7 +53,7 @@ export function PatientHomeScreen(): ReactElement {
         .map((order) => (
           <RetakeRequestCard key={order.id} order={order} />
         ))}
-      <DraftCards drafts={drafts} damagedIds={damagedIds} />
+      <DraftCards />
       {orders.length > 0 && (
         <AppText variant="heading" headingLevel={2} style={styles.section}>
           {t("home.orders")}

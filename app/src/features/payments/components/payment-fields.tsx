@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from "@solewright/domain";
 import type { ReactElement } from "react";
-import { useFormState, type UseFormReturn } from "react-hook-form";
+import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   bindEnterKey,
@@ -28,7 +28,6 @@ export function PaymentFields({
 }: PaymentFieldsProps): ReactElement {
   const { t } = useTranslation(["payments", "labels"]);
   const { control } = form;
-  const { isSubmitted } = useFormState({ control });
   const currency = useFormField({ control, name: "currency" });
   const method = useFormField({ control, name: "method" });
   const paidOn = useFormField({ control, name: "paidOn" });
@@ -36,7 +35,7 @@ export function PaymentFields({
   function changeCurrency(code: string): void {
     currency.onChange(code);
     // The currency decides how many decimals the amount may have.
-    if (isSubmitted) void form.trigger("amount");
+    if (form.getValues("amount") !== "") void form.trigger("amount");
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components";
 import { formatCalendarDate } from "../../../core/i18n/date-formats";
+import { joinParts } from "../../../core/i18n/text-formats";
 
 interface PaymentSummaryProps {
   readonly payment: Pick<
@@ -34,7 +35,7 @@ export function PaymentSummary({
         {formatMoney(payment)}
       </AppText>
       <AppText variant="secondary" color="muted" selectable>
-        {details.filter(Boolean).join(" · ")}
+        {joinParts(details)}
       </AppText>
     </View>
   );

@@ -12,6 +12,7 @@ import {
 } from "../../../components";
 import type { Preferences } from "../../../core/auth/preferences";
 import { useSession } from "../../../core/auth/use-session";
+import { joinParts } from "../../../core/i18n/text-formats";
 import {
   paymentFormSchema,
   toPaymentInput,
@@ -49,6 +50,7 @@ export function RecordPaymentSheet({
   );
   const form = useForm<PaymentFormValues>({
     resolver: yupResolver(paymentFormSchema),
+    mode: "onTouched",
     defaultValues,
   });
 
@@ -70,7 +72,9 @@ export function RecordPaymentSheet({
       canSaveOffline
       onClose={onClose}
     >
-      <AppText color="muted">{`${order.number} · ${order.patientName}`}</AppText>
+      <AppText color="muted">
+        {joinParts([order.number, order.patientName])}
+      </AppText>
       <PaymentFields form={form} onSubmit={submission.submitForm} />
       <AppText variant="secondary" color="muted">
         {t("form.recordOnly")}

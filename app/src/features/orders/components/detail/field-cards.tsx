@@ -35,11 +35,12 @@ export function DetailsCard({
 }: DetailsCardProps): ReactElement {
   const { t } = useTranslation("orders");
   const { weightKg, neededBy, patientDateOfBirth } = order;
-  const columnCount = Math.max(1, Math.floor(scaledWidth / MIN_FIELD_WIDTH));
+  const cellWidth = getCellWidth(
+    Math.max(1, Math.floor(scaledWidth / MIN_FIELD_WIDTH)),
+  );
   const fields = [
     { label: t("detail.products"), value: formatProducts(order.products) },
     { label: t("detail.shoe"), value: formatShoe(order) },
-    { label: t("detail.concerns"), value: formatConcerns(order.concerns) },
     {
       label: t("detail.weight"),
       value: weightKg !== null && t("format.weight", { weightKg }),
@@ -57,19 +58,32 @@ export function DetailsCard({
       label: formatMediaKind("pressure_scan"),
       value: order.pressureScanId === null && t("detail.scanSkipped"),
     },
-    { label: t("detail.concernNotes"), value: order.concernNotes },
+    // Last, because their width follows their text and would misalign later columns.
+    {
+      label: t("detail.concerns"),
+      value: formatConcerns(order.concerns),
+      isLong: true,
+    },
+    {
+      label: t("detail.concernNotes"),
+      value: order.concernNotes,
+      isLong: true,
+    },
   ];
 
   return (
     <Card role="region" aria-label={t("detail.details")} title={title}>
       <View style={styles.fields}>
-        {fields.map(({ label, value }) =>
+        {fields.map(({ label, value, isLong }) =>
           value ? (
             <LabeledValue
               key={label}
               label={label}
               value={value}
-              style={[styles.field, { minWidth: getCellWidth(columnCount) }]}
+              style={[
+                styles.field,
+                isLong ? { minWidth: cellWidth } : { width: cellWidth },
+              ]}
             />
           ) : null,
         )}

@@ -5,11 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Pill, Row } from "../../../../components";
 import { useCurrentUser } from "../../../../core/auth/use-session";
-import {
-  formatProducts,
-  formatShoeSize,
-  joinParts,
-} from "../../domain/order-formats";
+import { joinParts } from "../../../../core/i18n/text-formats";
+import { formatProducts, formatShoeSize } from "../../domain/order-formats";
 import { OrderStatusPill } from "../status-pill";
 
 interface OrderHeadingProps {

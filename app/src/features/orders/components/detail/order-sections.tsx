@@ -95,19 +95,24 @@ export function LabSections({
   const { wasUnreadWhenOpened, markRead } = useReadReceipt(order);
   const followUps = (
     <FollowUpsSection order={order} onMarkRead={markRead}>
-      <Button {...addFollowUp} variant="outlined" isCompact />
+      <Button
+        {...addFollowUp}
+        variant="outlined"
+        isCompact
+        style={wasUnreadWhenOpened && styles.narrowButton}
+      />
     </FollowUpsSection>
   );
   return (
     <>
       {wasUnreadWhenOpened && followUps}
       <DetailsCard order={order} scaledWidth={scaledWidth} />
+      <PrescriptionCard order={order} />
       <PhotosCard order={order} scaledWidth={scaledWidth} />
       <Columns
         scaledWidth={scaledWidth}
         first={
           <>
-            <PrescriptionCard order={order} />
             <PressureScanCard order={order} />
             <ShippingCard order={order} />
             <PaymentsSection order={order}>
@@ -129,5 +134,6 @@ export function LabSections({
 
 const styles = StyleSheet.create({
   stack: { gap: space.md },
+  narrowButton: { alignSelf: "flex-start" },
   sideBySide: { flexDirection: "row" },
 });

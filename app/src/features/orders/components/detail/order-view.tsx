@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import {
   IconButton,
-  Notice,
   PageLayout,
   QueryContent,
   RefetchFailureNotice,
@@ -44,9 +43,6 @@ export function OrderView({
   const body = (
     <ScrollBody isFullWidth contentContainerStyle={styles.content}>
       <RefetchFailureNotice query={query} />
-      {query.isPaused && query.data?.isPartial && (
-        <Notice tone="neutral" message={t("detail.partial")} />
-      )}
       <QueryContent query={query}>
         {(order) => (
           <OrderContent

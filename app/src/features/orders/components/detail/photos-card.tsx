@@ -2,8 +2,9 @@ import { GUIDED_SLOTS } from "@solewright/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../../components";
+import { Card, Notice } from "../../../../components";
 import { useCurrentUser } from "../../../../core/auth/use-session";
+import { useIsOnline } from "../../../../core/connectivity/use-is-online";
 import { space } from "../../../../theme/tokens";
 import { getPhotoState, listSlotPhotos } from "../../domain/order-photos";
 import type { KnownOrder } from "../../hooks/use-known-order";
@@ -30,6 +31,10 @@ export function PhotosCard({
   const isLab = useCurrentUser().role === "manufacturer";
   const openPhoto = usePhotoViewer(order.id);
   const exportMedia = useMediaExport(order);
+  const isOnline = useIsOnline();
+  if (order.isPartial && !isOnline)
+    return <Notice tone="neutral" message={t("detail.partial")} />;
+
   const minCellWidth = isLab
     ? MIN_CELL_WIDTHS.withDownload
     : MIN_CELL_WIDTHS.plain;

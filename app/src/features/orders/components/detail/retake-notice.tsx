@@ -4,10 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button } from "../../../../components";
+import { joinParts } from "../../../../core/i18n/text-formats";
 import { useRetakePhotos } from "../../../../core/outbox";
 import { useRootNavigation } from "../../../../core/routes";
 import { colors, metrics, radii, space } from "../../../../theme/tokens";
-import { formatMediaKind, joinParts } from "../../domain/order-formats";
+import { formatMediaKind } from "../../domain/order-formats";
 import { listRetakeReasons } from "../../domain/order-photos";
 import { useOutboxSummary } from "../../hooks/use-outbox-summary";
 

@@ -14,8 +14,9 @@ import {
   StoredImage,
   Touchable,
 } from "../../../../components";
+import { formatByteCount } from "../../../../core/i18n/text-formats";
 import { radii, space } from "../../../../theme/tokens";
-import { formatByteCount, formatMediaLabel } from "../../domain/order-formats";
+import { formatMediaLabel } from "../../domain/order-formats";
 import { isImage } from "../../domain/order-photos";
 import { useMediaExport } from "../../hooks/use-media-export";
 import { usePhotoViewer } from "./order-photo-viewer";

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextButton } from "../../../../components";
-import type { Draft } from "../../../../core/drafts";
+import { useDamagedDraftIds, useDrafts } from "../../../../core/drafts";
+import { searchDrafts } from "../../domain/order-filters";
 import { DamagedDraftCard } from "./damaged-draft-card";
 import { DraftCard } from "./draft-card";
 
@@ -9,15 +10,13 @@ import { DraftCard } from "./draft-card";
 const COLLAPSED_DRAFT_COUNT = 2;
 
 interface DraftCardsProps {
-  readonly drafts: readonly Draft[];
-  readonly damagedIds: readonly string[];
+  readonly searchText?: string;
 }
 
-export function DraftCards({
-  drafts,
-  damagedIds,
-}: DraftCardsProps): ReactElement {
+export function DraftCards({ searchText = "" }: DraftCardsProps): ReactElement {
   const { t } = useTranslation("orders");
+  const drafts = searchDrafts(useDrafts(), searchText);
+  const damagedIds = useDamagedDraftIds();
   const [isExpanded, setIsExpanded] = useState(false);
   const extraCount = drafts.length - COLLAPSED_DRAFT_COUNT;
   const visibleDrafts = isExpanded

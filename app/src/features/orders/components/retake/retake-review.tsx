@@ -12,9 +12,9 @@ import {
   ScrollBody,
   TopBar,
 } from "../../../../components";
+import { joinParts } from "../../../../core/i18n/text-formats";
 import type { OutboxPhoto } from "../../../../core/outbox";
 import { useRemainingFileCount } from "../../../follow-ups";
-import { joinParts } from "../../domain/order-formats";
 import { listRetakeReasons } from "../../domain/order-photos";
 import { RetakeSlotCard } from "./retake-slot-card";
 
