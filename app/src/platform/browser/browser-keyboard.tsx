@@ -1,36 +1,34 @@
-import {
-  Fragment,
-  useEffect,
-  useSyncExternalStore,
-  type ReactElement,
-} from "react";
+import { Fragment, useEffect, type ReactElement } from "react";
 import { ScrollView, View, type ViewProps } from "react-native";
+import { create } from "zustand";
 import type { KeyboardAdapter } from "../../core/device";
 
 const TEXT_INPUT_SELECTOR = "input, textarea";
 
-function subscribeToViewport(listener: () => void): () => void {
-  window.visualViewport?.addEventListener("resize", listener);
-  return () => window.visualViewport?.removeEventListener("resize", listener);
+interface Viewport {
+  readonly height: number;
+  /** Chrome shrinks the page for the keyboard, but Safari shrinks only the visual viewport. */
+  readonly coveredHeight: number;
 }
 
-function getViewportHeight(): number {
+/** Forces a layout, so it runs on a resize and never during a render. */
+function measureViewport(): Viewport {
   const viewport = window.visualViewport;
-  return viewport
+  const height = viewport
     ? Math.ceil(viewport.height * viewport.scale)
     : window.innerHeight;
+  const pageHeight = document.documentElement.clientHeight;
+  return { height, coveredHeight: Math.max(0, pageHeight - height) };
 }
 
-/** Chrome shrinks the page for the keyboard, but Safari shrinks only the visual viewport. */
+const useViewport = create(measureViewport);
+window.visualViewport?.addEventListener("resize", () =>
+  useViewport.setState(measureViewport()),
+);
+
 function AvoidingView({ style, ...props }: ViewProps): ReactElement {
-  const viewportHeight = useSyncExternalStore(
-    subscribeToViewport,
-    getViewportHeight,
-  );
-  const paddingBottom = Math.max(
-    0,
-    document.documentElement.clientHeight - viewportHeight,
-  );
+  const { height: viewportHeight, coveredHeight: paddingBottom } =
+    useViewport();
 
   useEffect(() => {
     document.activeElement
