@@ -1,8 +1,3 @@
-import {
-  matchesSearchTerms,
-  toSearchKey,
-  toSearchTerms,
-} from "@solewright/domain";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,14 +8,8 @@ import { AppText } from "../display/AppText";
 import { layoutStyles } from "../layout/layout-styles";
 import { Sheet } from "../overlays/Sheet";
 import { NoMatchMessage } from "../states/NoMatchMessage";
+import { searchOptions, type PickerOption } from "./option-search";
 import { SearchBox } from "./SearchBox";
-
-export interface PickerOption {
-  readonly value: string;
-  readonly label: string;
-  /** Other names that find this option, such as "UK". */
-  readonly aliases?: readonly string[];
-}
 
 interface OptionSheetProps {
   readonly title: string;
@@ -28,23 +17,6 @@ interface OptionSheetProps {
   readonly value: string;
   readonly onSelect: (value: string) => void;
   readonly onClose: () => void;
-}
-
-/** Options that match `text`, exact matches first. */
-function searchOptions(
-  options: readonly PickerOption[],
-  text: string,
-): PickerOption[] {
-  const terms = toSearchTerms(text);
-  const exactMatches: PickerOption[] = [];
-  const partialMatches: PickerOption[] = [];
-  for (const option of options) {
-    const keys = [option.label, ...(option.aliases ?? [])].map(toSearchKey);
-    if (keys.includes(terms.join(" "))) exactMatches.push(option);
-    else if (matchesSearchTerms(keys.join(" "), terms))
-      partialMatches.push(option);
-  }
-  return [...exactMatches, ...partialMatches];
 }
 
 export function OptionSheet({

@@ -6,7 +6,8 @@ import { Touchable } from "../controls/Touchable";
 import { AppText } from "../display/AppText";
 import { layoutStyles } from "../layout/layout-styles";
 import { FieldFrame, type FieldTexts } from "./FieldFrame";
-import { OptionSheet, type PickerOption } from "./OptionSheet";
+import type { PickerOption } from "./option-search";
+import { OptionSheet } from "./OptionSheet";
 import { inputStyles } from "./TextBox";
 import { useFocusHandle, type FocusHandle } from "./use-focus-handle";
 

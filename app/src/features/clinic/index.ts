@@ -10,7 +10,6 @@ export { useClinic, useUpdateClinic } from "./hooks/use-clinic";
 export {
   useAddPrescriptionText,
   usePrescriptionTexts,
-  useRemovePrescriptionText,
 } from "./hooks/use-prescription-texts";
 export { ClinicSetupScreen } from "./screens/clinic-setup-screen";
 export { PrescriptionTextsScreen } from "./screens/prescription-texts-screen";
