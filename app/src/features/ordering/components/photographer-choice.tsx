@@ -15,10 +15,10 @@ import {
 } from "../../../components";
 import { useSession } from "../../../core/auth/use-session";
 import { colors, radii, space } from "../../../theme/tokens";
+import { PHOTOGRAPHERS } from "../../capture";
 import { useStep } from "../hooks/use-step";
 import { StepBody } from "./step-body";
 
-const PHOTOGRAPHERS = ["helper", "self"] as const;
 const ICONS = { helper: Users, self: User };
 
 /** Asks a direct patient who takes the photos, which decides the camera's guides and timer. */
