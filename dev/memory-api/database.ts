@@ -61,6 +61,7 @@ export interface Database {
   prescriptionTexts: (Mutable<PrescriptionText> & { clinicId: string })[];
   labProfile: LabProfile;
   patients: PatientRow[];
+  updatedAtMsByPatientId: Record<string, number>;
   orders: OrderRow[];
   media: MediaRow[];
   payments: Mutable<Payment>[];
@@ -78,6 +79,7 @@ export function createEmptyDatabase(): Database {
     prescriptionTexts: [],
     labProfile: { name: "", contact: "", note: "" },
     patients: [],
+    updatedAtMsByPatientId: {},
     orders: [],
     media: [],
     payments: [],

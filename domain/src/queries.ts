@@ -22,4 +22,6 @@ export interface OrderQuery extends OrderFilter, PageQuery {}
 
 export interface PatientQuery extends PageQuery {
   readonly text?: string;
+  /** Only patients added or changed this recently. A duration, so that the clocks of device and server need not agree. */
+  readonly changedWithinMs?: number;
 }

@@ -14,8 +14,6 @@ import { startNetworkRelay } from "./network-relay";
 
 export const OFFLINE_BANNER = "You're offline — your draft is saved";
 
-export { waitUntilStored } from "../support/stored-files";
-
 export const test = baseTest.extend({
   serviceWorkers: "allow",
 

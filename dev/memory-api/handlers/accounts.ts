@@ -1,7 +1,7 @@
 import { consentSchema, parseInput, profileSchema } from "@solewright/domain";
 import type { AccountApi } from "../../../app/src/core/api/solewright-api";
 import type { Handlers } from "../database";
-import { listVisiblePatients } from "./patients";
+import { listVisiblePatients, updatePatientRow } from "./patients";
 import { revokeAccess } from "./teams";
 import { toUser } from "./users";
 
@@ -12,7 +12,8 @@ export const accountHandlers: Handlers<AccountApi> = {
     const { user } = transaction;
     user.displayName = parseInput(profileSchema, input).displayName;
     if (user.role === "patient") {
-      listVisiblePatients(transaction)[0].fullName = user.displayName;
+      const [{ id }] = listVisiblePatients(transaction);
+      updatePatientRow(transaction, id, { fullName: user.displayName });
     }
     return toUser(user);
   },

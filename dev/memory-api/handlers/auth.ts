@@ -13,6 +13,7 @@ import { v4 as createUuid } from "uuid";
 import type { Transaction, UserRow } from "../database";
 import { joinTeam, listInvitationsTo } from "./invitations";
 import { sendMail } from "./mail";
+import { insertPatientRow } from "./patients";
 
 function deleteSignInCode({ database }: Transaction, email: string): void {
   database.signInCodes = database.signInCodes.filter(
@@ -79,7 +80,7 @@ function createUser(
   };
   database.users.push(user);
   if (user.role === "patient") {
-    database.patients.push({
+    insertPatientRow(transaction, {
       ...parseInput(patientSchema, { fullName: user.displayName, email }),
       id: createUuid(),
       clinicId: null,

@@ -18,7 +18,7 @@ import {
   toOrder,
   toOrderDetail,
 } from "./order-access";
-import { getPatient } from "./patients";
+import { getPatient, updatePatientRow } from "./patients";
 import { requireClinicId } from "./users";
 
 type CopiedFields = Pick<
@@ -110,7 +110,9 @@ export function finalizeDraft(
   draft.number = formatOrderNumber(placedOrders.length + 1);
   draft.submittedAt = transaction.now.toISOString();
   if (draft.shipTo === "patient")
-    getPatient(transaction, draft.patientId).address = draft.shipAddress;
+    updatePatientRow(transaction, draft.patientId, {
+      address: draft.shipAddress,
+    });
 }
 
 export const draftHandlers: Handlers<

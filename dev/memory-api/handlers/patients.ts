@@ -8,7 +8,12 @@ import {
   toSearchTerms,
 } from "@solewright/domain";
 import type { PatientApi } from "../../../app/src/core/api/solewright-api";
-import type { Handlers, PatientRow, UserTransaction } from "../database";
+import type {
+  Handlers,
+  PatientRow,
+  Transaction,
+  UserTransaction,
+} from "../database";
 import { deleteDrafts } from "./order-access";
 import { selectPage } from "./rows";
 import { requireClinicId } from "./users";
@@ -35,6 +40,26 @@ export function getPatient(
   return patient;
 }
 
+export function insertPatientRow(
+  { database, now }: Transaction,
+  patient: PatientRow,
+): PatientRow {
+  database.updatedAtMsByPatientId[patient.id] = now.getTime();
+  database.patients.push(patient);
+  return patient;
+}
+
+export function updatePatientRow(
+  transaction: UserTransaction,
+  patientId: string,
+  changes: Partial<PatientRow>,
+): PatientRow {
+  const patient = getPatient(transaction, patientId);
+  transaction.database.updatedAtMsByPatientId[patientId] =
+    transaction.now.getTime();
+  return Object.assign(patient, changes);
+}
+
 function assertDeletable(
   { database, user }: UserTransaction,
   patientId: string,
@@ -57,10 +82,17 @@ export const patientHandlers: Handlers<PatientApi> = {
   getPatient,
 
   listPatients(transaction, query) {
-    const { text, ...page } = parseInput(patientQuerySchema, query);
+    const { database, now } = transaction;
+    const {
+      text,
+      changedWithinMs = Infinity,
+      ...page
+    } = parseInput(patientQuerySchema, query);
     const terms = toSearchTerms(text);
-    const patients = listVisiblePatients(transaction).filter(({ fullName }) =>
-      matchesSearchTerms(toSearchKey(fullName), terms),
+    const patients = listVisiblePatients(transaction).filter(
+      ({ id, fullName }) =>
+        now.getTime() - database.updatedAtMsByPatientId[id] < changedWithinMs &&
+        matchesSearchTerms(toSearchKey(fullName), terms),
     );
     return selectPage(patients, {
       ...page,
@@ -72,21 +104,20 @@ export const patientHandlers: Handlers<PatientApi> = {
     const { database, user } = transaction;
     const fields = parseInput(patientSchema, input);
     if (user.role === "patient") {
-      return Object.assign(getPatient(transaction, patientId), fields, {
+      return updatePatientRow(transaction, patientId, {
+        ...fields,
         fullName: user.displayName,
       });
     }
     if (database.patients.some(({ id }) => id === patientId)) {
-      return Object.assign(getPatient(transaction, patientId), fields);
+      return updatePatientRow(transaction, patientId, fields);
     }
-    const patient = {
+    return insertPatientRow(transaction, {
       ...fields,
       id: patientId,
       clinicId: requireClinicId(user),
       ownerUserId: user.id,
-    };
-    database.patients.push(patient);
-    return patient;
+    });
   },
 
   deletePatient(transaction, patientId) {

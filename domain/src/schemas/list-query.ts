@@ -3,6 +3,8 @@ import { ORDER_STATUSES } from "../enums";
 import { LIMITS } from "../limits";
 import { lineSchema, uuidSchema } from "./fields";
 
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
 function omitEmptyString(value: unknown): unknown {
   return value === "" ? undefined : value;
 }
@@ -20,11 +22,15 @@ export const pageQuerySchema = object({
     .default(LIMITS.defaultPageSize),
 });
 
-export const patientQuerySchema = pageQuerySchema.shape({
+const searchQuerySchema = pageQuerySchema.shape({
   text: lineSchema.default(""),
 });
 
-export const orderQuerySchema = patientQuerySchema.shape({
+export const patientQuerySchema = searchQuerySchema.shape({
+  changedWithinMs: number().integer().min(0).max(WEEK_MS),
+});
+
+export const orderQuerySchema = searchQuerySchema.shape({
   status: array(string().oneOf(ORDER_STATUSES).required())
     .transform(splitCommaList)
     .default([]),

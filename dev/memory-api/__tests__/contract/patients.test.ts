@@ -75,6 +75,20 @@ describeContract("patients", (context) => {
     expect((await context.lab.api.listPatients({})).items).toEqual([]);
   });
 
+  test.each([
+    [3_600_000, 1],
+    [0, 0],
+  ])(
+    "changedWithinMs %i lists %i patients after one is added",
+    async (changedWithinMs, expectedCount) => {
+      await saveNewPatient(context.clinician);
+      const { items } = await context.clinician.api.listPatients({
+        changedWithinMs,
+      });
+      expect(items).toHaveLength(expectedCount);
+    },
+  );
+
   test("shipping to a patient saves their address", async () => {
     const { patientId } = await placeOrder(context.patient);
     expect((await context.patient.api.getPatient(patientId)).address).toEqual(

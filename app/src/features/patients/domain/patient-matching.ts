@@ -16,6 +16,17 @@ function getSearchKey(patient: PatientIdentity): string {
   return searchKey;
 }
 
+/** The order of the server's patient list. */
+export function compareByName(
+  left: PatientIdentity,
+  right: PatientIdentity,
+): number {
+  const leftKey = getSearchKey(left);
+  const rightKey = getSearchKey(right);
+  if (leftKey === rightKey) return 0;
+  return leftKey < rightKey ? -1 : 1;
+}
+
 /** The in-memory form of the server's patient search. */
 export function filterPatientsByName<Item extends PatientIdentity>(
   patients: readonly Item[],

@@ -1,6 +1,6 @@
 import { useCurrentUser } from "../../../core/auth/use-session";
 import { useClinic, usePrescriptionTexts } from "../../clinic";
-import { useDirectoryDownload } from "./use-patient-directory";
+import { usePatientDirectory } from "./use-patient-directory";
 import { useOwnPatient } from "./use-patient-record";
 
 /** Keeps every record that a new order needs on the device. Each query runs only for its own role. */
@@ -8,6 +8,6 @@ export function useOfflinePrefetch(): void {
   const { clinicId } = useCurrentUser();
   useClinic();
   usePrescriptionTexts();
-  useDirectoryDownload(clinicId !== null);
+  usePatientDirectory({ keepsCurrent: clinicId !== null });
   useOwnPatient();
 }

@@ -9,6 +9,7 @@ import { useDrafts } from "../../../core/drafts";
 import { describeError } from "../../../core/i18n/error-messages";
 import { refreshQueries } from "../../../core/query/query-client";
 import { usePatientOrders } from "../../orders";
+import { removeFromDirectory } from "./use-patient-directory";
 
 interface PatientDeletion {
   readonly requestDeletion: () => Promise<void>;
@@ -38,7 +39,8 @@ export function usePatientDeletion(
       }
       await Promise.all(ownDrafts.map((draft) => drafts.deleteDraft(draft.id)));
     },
-    onSuccess() {
+    async onSuccess() {
+      await removeFromDirectory(queryClient, id);
       void refreshQueries(queryClient, ["patient-list"]);
       showSuccess(t("delete.done", { name }));
     },
