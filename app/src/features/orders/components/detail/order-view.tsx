@@ -41,7 +41,12 @@ export function OrderView({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const body = (
-    <ScrollBody isFullWidth contentContainerStyle={styles.content}>
+    <ScrollBody
+      isFullWidth
+      // Without photos there may be no control inside, and a keyboard could not scroll it.
+      tabIndex={query.data?.isPartial ? 0 : undefined}
+      contentContainerStyle={styles.content}
+    >
       <RefetchFailureNotice query={query} />
       <QueryContent query={query}>
         {(order) => (
