@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { metrics, tones } from "../../theme/tokens";
+import { metrics, tones, type Tone } from "../../theme/tokens";
 import { AppText } from "./AppText";
 import { IconTile } from "./IconTile";
 
@@ -18,11 +18,19 @@ function getInitials(name: string): string {
   return [letters.shift(), letters.pop()].join("").toUpperCase();
 }
 
+function getAvatarTone(name: string): Tone {
+  const checksum = Array.from(name).reduce(
+    (sum, letter) => sum + letter.charCodeAt(0),
+    0,
+  );
+  return AVATAR_TONES[checksum % AVATAR_TONES.length];
+}
+
 export function InitialsAvatar({
   name,
   size = metrics.touchTarget,
 }: InitialsAvatarProps): ReactElement {
-  const tone = AVATAR_TONES[name.length % AVATAR_TONES.length];
+  const tone = getAvatarTone(name);
   return (
     <IconTile tone={tone} size={size}>
       <AppText
