@@ -11,6 +11,8 @@ export interface BlobRecords {
 export interface BlobFileStore extends FileStore {
   readBlob(path: string): Promise<Blob>;
   writeBlob(path: string, blob: Blob): Promise<void>;
+  /** Takes ownership of `objectUrl`, which `getDisplayUri` then returns for `path`. */
+  setDisplayUri(path: string, objectUrl: string): void;
 }
 
 export function createBlobFileStore(records: BlobRecords): BlobFileStore {
@@ -64,8 +66,16 @@ export function createBlobFileStore(records: BlobRecords): BlobFileStore {
       }
     },
 
+    setDisplayUri(path, objectUrl) {
+      revokeObjectUrl(path);
+      objectUrls.set(path, objectUrl);
+    },
+
     async getDisplayUri(path) {
+      const cachedUrl = objectUrls.get(path);
+      if (cachedUrl) return cachedUrl;
       const blob = await readBlob(path);
+      // A concurrent call may have finished its read first.
       const url = objectUrls.get(path) ?? URL.createObjectURL(blob);
       objectUrls.set(path, url);
       return url;

@@ -1,16 +1,23 @@
 import fc from "fast-check";
 import sharp from "sharp";
-import { inspectFile } from "../domain/file-import";
+import { decodePickedPhoto, inspectFile } from "../domain/file-import";
 
-function inspectBytes(...parts) {
+const DECODED_IMAGE = { dispose() {} };
+
+/** Its decoder accepts a truncated file, as a phone's does. */
+function createFile(...parts) {
   const bytes = Buffer.concat(parts.map((part) => Buffer.from(part)));
-  return inspectFile({
+  return {
     name: "photo.jpg",
     byteCount: bytes.length,
     readBytes: async (offset, length) =>
       new Uint8Array(bytes.subarray(offset, offset + length)),
-  });
+    decodeImage: async () => DECODED_IMAGE,
+    release: async () => {},
+  };
 }
+
+const inspectBytes = (...parts) => inspectFile(createFile(...parts));
 
 /** Detailed enough for its encodings to span several read chunks. */
 function createImage() {
@@ -40,41 +47,6 @@ describe("inspectFile", () => {
     },
   );
 
-  it.each([
-    ["jpeg", {}],
-    ["jpeg", { progressive: true }],
-    ["png", {}],
-  ])(
-    "refuses a %s %j that is cut off in its pixel data",
-    async (format, options) => {
-      const bytes = await createImage().toFormat(format, options).toBuffer();
-      await fc.assert(
-        fc.asyncProperty(
-          fc.integer({ min: 1000, max: bytes.length - 9 }),
-          async (byteCount) => {
-            await expect(
-              inspectBytes(bytes.subarray(0, byteCount)),
-            ).rejects.toMatchObject({ code: "truncated" });
-          },
-        ),
-        { seed: 5, numRuns: 20 },
-      );
-    },
-  );
-
-  it("accepts a JPEG with any bytes after its end", async () => {
-    const jpeg = await createImage().jpeg().toBuffer();
-    await fc.assert(
-      fc.asyncProperty(
-        fc.uint8Array({ maxLength: 2000, size: "max" }),
-        async (trailer) => {
-          expect(await inspectBytes(jpeg, trailer)).toEqual({ format: "jpeg" });
-        },
-      ),
-      { seed: 6 },
-    );
-  });
-
   it("refuses an image of 900 megapixels from its header", async () => {
     const png = await createImage().png().toBuffer();
     png.writeUInt32BE(30_000, 16);
@@ -102,5 +74,44 @@ describe("inspectFile", () => {
     expect(
       await inspectBytes("%PDF-1.7\n", Buffer.alloc(40_000), ending),
     ).toEqual({ format: "pdf", warning });
+  });
+});
+
+describe("decodePickedPhoto", () => {
+  it.each([
+    ["jpeg", {}],
+    ["jpeg", { progressive: true }],
+    ["png", {}],
+  ])(
+    "refuses a %s %j that is cut off in its pixel data",
+    async (format, options) => {
+      const bytes = await createImage().toFormat(format, options).toBuffer();
+      await fc.assert(
+        fc.asyncProperty(
+          fc.integer({ min: 1000, max: bytes.length - 9 }),
+          async (byteCount) => {
+            await expect(
+              decodePickedPhoto(createFile(bytes.subarray(0, byteCount))),
+            ).rejects.toMatchObject({ code: "truncated" });
+          },
+        ),
+        { seed: 5, numRuns: 20 },
+      );
+    },
+  );
+
+  it("accepts a JPEG with any bytes after its end", async () => {
+    const jpeg = await createImage().jpeg().toBuffer();
+    await fc.assert(
+      fc.asyncProperty(
+        fc.uint8Array({ maxLength: 2000, size: "max" }),
+        async (trailer) => {
+          expect(await decodePickedPhoto(createFile(jpeg, trailer))).toBe(
+            DECODED_IMAGE,
+          );
+        },
+      ),
+      { seed: 6 },
+    );
   });
 });

@@ -81,18 +81,20 @@ export async function inspectFile(file: PickedFile): Promise<FileContent> {
   const size = imageDimensionsFromData(header);
   if (size && size.width * size.height > LIMITS.imagePixels)
     throw new ServiceError("image_too_large");
-  if (await isTruncated(file, format))
-    throw new CaptureError("truncated", format);
   return { format };
 }
 
-export function decodeAs(
+export async function decodeAs(
   file: PickedFile,
   format: ImageFormat,
 ): Promise<DecodedImage> {
-  return file.decodeImage(format).catch(() => {
-    throw new CaptureError("undecodable", format);
-  });
+  const [image, isIncomplete] = await Promise.all([
+    file.decodeImage(format).catch(() => null),
+    isTruncated(file, format),
+  ]);
+  if (image && !isIncomplete) return image;
+  image?.dispose();
+  throw new CaptureError(isIncomplete ? "truncated" : "undecodable", format);
 }
 
 /** Takes ownership of `file`. */

@@ -9,9 +9,8 @@ import { computeFingerprint } from "./fingerprint";
 import type { PhotoSample } from "./photo-defects";
 import { SAMPLE_LONG_EDGE_PX } from "./sharpness";
 
-export interface SavedPhoto extends PixelSize {
+interface JpegInfo extends PixelSize {
   readonly bytes: number;
-  readonly fingerprint: string;
 }
 
 /** The destination of one photo, from the shutter or the pick until it is stored. */
@@ -19,14 +18,11 @@ export interface PhotoReservation {
   /** Where the JPEG is written, in the file store. */
   readonly path: string;
   /** Called once the file is written and the photo is to be kept. Resolves when that is stored. */
-  readonly attach: (photo: SavedPhoto) => Promise<unknown>;
+  readonly attach: (
+    photo: JpegInfo & { readonly fingerprint: string },
+  ) => Promise<unknown>;
   /** Always called last. Deletes the file unless it was attached. */
   readonly release: () => Promise<void>;
-}
-
-export interface PreparedPhoto extends PhotoSample {
-  /** Writes the JPEG and frees the pixels. Call it exactly once. */
-  readonly save: (path: string) => Promise<SavedPhoto>;
 }
 
 const storeMutex = new Mutex();
@@ -38,29 +34,31 @@ async function shrinkImage(image: DecodedImage): Promise<DecodedImage> {
     .finally(() => image.dispose());
 }
 
-/** Takes ownership of `original`. Encoding is left to `save`, so that the camera can move on first. */
-export async function preparePhoto(
+/** Calls `operation` with `original` at its stored size, then frees the pixels. */
+export async function processImage<Result>(
   original: DecodedImage,
-): Promise<PreparedPhoto> {
+  operation: (image: DecodedImage) => Promise<Result>,
+): Promise<Result> {
   const image = await shrinkImage(original);
-  const { width, height } = image;
-  const sample = await image
-    .readGrayscale(limitLongEdge(image, SAMPLE_LONG_EDGE_PX))
-    .catch((error) => {
-      image.dispose();
-      throw error;
-    });
-  const fingerprint = computeFingerprint(sample);
+  return operation(image).finally(() => image.dispose());
+}
 
+export async function samplePhoto(image: DecodedImage): Promise<PhotoSample> {
+  const sample = await image.readGrayscale(
+    limitLongEdge(image, SAMPLE_LONG_EDGE_PX),
+  );
+  return { sample, fingerprint: computeFingerprint(sample) };
+}
+
+export async function writeJpeg(
+  image: DecodedImage,
+  path: string,
+): Promise<JpegInfo> {
+  const { width, height } = image;
   return {
-    sample,
-    fingerprint,
-    async save(path) {
-      const bytes = await image
-        .saveJpeg(path, PHOTO_JPEG_QUALITY)
-        .finally(() => image.dispose());
-      return { bytes, width, height, fingerprint };
-    },
+    bytes: await image.saveJpeg(path, PHOTO_JPEG_QUALITY),
+    width,
+    height,
   };
 }
 
@@ -72,11 +70,14 @@ export function storePhoto(
   loadImage: () => Promise<DecodedImage>,
   reservation: PhotoReservation,
 ): Promise<PhotoSample> {
+  async function storeImage(image: DecodedImage): Promise<PhotoSample> {
+    const jpeg = await writeJpeg(image, reservation.path);
+    const photo = await samplePhoto(image);
+    await reservation.attach({ ...jpeg, fingerprint: photo.fingerprint });
+    return photo;
+  }
+
   return storeMutex
-    .runExclusive(async () => {
-      const photo = await preparePhoto(await loadImage());
-      await reservation.attach(await photo.save(reservation.path));
-      return photo;
-    })
+    .runExclusive(async () => processImage(await loadImage(), storeImage))
     .finally(reservation.release);
 }

@@ -2,7 +2,7 @@ import { LIMITS, ServiceError } from "@solewright/domain";
 import type { ImageFormat, PickedFile } from "../../../core/device";
 import type { MediaFileInfo, MediaReservation } from "../../../core/drafts";
 import { decodeAs, inspectFile, type PdfWarning } from "./file-import";
-import { preparePhoto } from "./photo-preparation";
+import { processImage, writeJpeg } from "./photo-preparation";
 
 async function writePdf(
   file: PickedFile,
@@ -22,8 +22,10 @@ async function writeImage(
   { getPath }: MediaReservation,
 ): Promise<MediaFileInfo> {
   const mime = "image/jpeg";
-  const photo = await preparePhoto(await decodeAs(file, format));
-  return { mime, ...(await photo.save(getPath(mime))) };
+  const jpeg = await processImage(await decodeAs(file, format), (image) =>
+    writeJpeg(image, getPath(mime)),
+  );
+  return { ...jpeg, mime };
 }
 
 /** Stores `file` as the pressure scan, then releases `file` and `reservation`. */

@@ -7,7 +7,9 @@ import {
   type PhotoDefect,
 } from "../domain/photo-defects";
 import {
-  preparePhoto,
+  processImage,
+  samplePhoto,
+  writeJpeg,
   type PhotoReservation,
 } from "../domain/photo-preparation";
 
@@ -112,20 +114,23 @@ export function createRunStore({
       return isKept;
     }
 
-    async function processShot(
-      { loadImage, needsReview }: ShotRequest,
+    async function storeShot(
+      image: DecodedImage,
       slot: PhotoSlot,
       { path, attach }: PhotoReservation,
+      needsReview: boolean,
     ): Promise<void> {
-      const photo = await preparePhoto(await loadImage());
+      const photo = await samplePhoto(image);
+      const { fingerprint } = photo;
       const defect = findDefect(photo, slot, knownPhotos);
-      const savedPhoto = photo.save(path);
+      // Only a review waits for the file. A good shot moves on while it is encoded.
+      const pendingJpeg = writeJpeg(image, path);
       if (defect || needsReview) {
-        await savedPhoto;
+        await pendingJpeg;
         if (!(await requestReview(path, defect))) return;
       }
-      acceptShot(slot, { path, fingerprint: photo.fingerprint });
-      await attach(await savedPhoto);
+      acceptShot(slot, { path, fingerprint });
+      await attach({ ...(await pendingJpeg), fingerprint });
     }
 
     return {
@@ -147,7 +152,9 @@ export function createRunStore({
           get().savingShots.some(({ path }) => path === reservation.path);
         set({ isBusy: true });
         try {
-          await processShot(request, slot, reservation);
+          await processImage(await request.loadImage(), (image) =>
+            storeShot(image, slot, reservation, request.needsReview),
+          );
         } catch (error) {
           if (isAccepted()) reopenSlot(slot);
           throw error;

@@ -1,3 +1,4 @@
+import { Image } from "react-native";
 import {
   convertToGrayscale,
   RGBA_LAYOUT,
@@ -22,6 +23,21 @@ export function createWhiteCanvas({
   context.fillStyle = "white";
   context.fillRect(0, 0, width, height);
   return context;
+}
+
+/** A saved image is shown next, so it is decoded for display while it is written. */
+function writeAndPrefetch(
+  files: BlobFileStore,
+  path: string,
+  blob: Blob,
+): Promise<void> {
+  const objectUrl = URL.createObjectURL(blob);
+  Image.prefetch(objectUrl).catch(() => {
+    // The file was removed before it had loaded.
+  });
+  return files
+    .writeBlob(path, blob)
+    .finally(() => files.setDisplayUri(path, objectUrl));
 }
 
 /** Takes ownership of `source`. */
@@ -82,7 +98,7 @@ export function wrapImageSource(
       const canvas =
         source instanceof ImageBitmap ? drawScaled(source).canvas : source;
       const blob = await canvas.convertToBlob({ type: "image/jpeg", quality });
-      await files.writeBlob(path, blob);
+      await writeAndPrefetch(files, path, blob);
       return blob.size;
     },
 

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../components";
-import { space } from "../../../../theme/tokens";
 import { SLOT_GUIDES, type Photographer } from "../../domain/guides";
 import { getSideNames } from "./side-names";
 

@@ -1,5 +1,5 @@
 import { GUIDED_SLOTS } from "@solewright/domain";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, layoutStyles, Pill } from "../../../../components";
@@ -29,7 +29,7 @@ function GridRow({ left, right, children }: GridRowProps): ReactElement {
   );
 }
 
-export function GuidedSlotsCard({
+export const GuidedSlotsCard = memo(function GuidedSlotsCard({
   photos,
 }: {
   readonly photos: DraftPhotos;
@@ -68,7 +68,7 @@ export function GuidedSlotsCard({
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: space.md },

@@ -10,6 +10,7 @@ import { useFilledKinds } from "../../../../core/drafts";
 import { metrics, space } from "../../../../theme/tokens";
 import {
   useDraftPhotos,
+  type DraftPhotos,
   type DraftPhotosProps,
 } from "../../hooks/use-draft-photos";
 import { DropTarget } from "../drop-target";
@@ -19,11 +20,13 @@ import { GuidedSlotsCard } from "./guided-slots-card";
 import { OptionalSlotCard } from "./optional-slot-card";
 import { PhotoNotices } from "./photo-notices";
 
-/** The body of the Photos step. */
-export function PhotoGrid(props: DraftPhotosProps): ReactElement {
+function GridContent({
+  photos,
+}: {
+  readonly photos: DraftPhotos;
+}): ReactElement {
   const { t } = useTranslation("capture");
-  const photos = useDraftPhotos(props);
-  const filledKinds = useFilledKinds(props.draftId);
+  const filledKinds = useFilledKinds(photos.draftId);
   const isWide = useWindowDimensions().width >= metrics.formWidth;
   const { hasSeenCameraHelp } = useStore(useSession().preferencesStore);
 
@@ -33,38 +36,46 @@ export function PhotoGrid(props: DraftPhotosProps): ReactElement {
   );
 
   return (
-    <>
-      <DropTarget onDrop={(files) => void photos.fillSlots(emptySlots, files)}>
-        <View style={[styles.content, isWide && styles.wideContent]}>
-          {!isWide && tips}
-          <View style={isWide && styles.gridColumn}>
-            <GuidedSlotsCard photos={photos} />
-          </View>
-          <View style={[styles.content, isWide && layoutStyles.fill]}>
-            {isWide && tips}
-            <PhotoNotices photos={photos} />
-            <Row wraps style={styles.optionalSlots}>
-              {OPTIONAL_SLOTS.map((slot) => (
-                <OptionalSlotCard key={slot} {...photos.getTileProps(slot)} />
-              ))}
-            </Row>
-            {emptySlots.length > 0 && (
-              <Button
-                variant="outlined"
-                isCompact
-                icon={Images}
-                label={t("chooseFromGallery")}
-                onPress={() => void photos.fillFromGallery(emptySlots)}
-              />
-            )}
-            {emptySlots.length > 1 && (
-              <AppText variant="secondary" color="muted" isCentered>
-                {t("grid.galleryHint")}
-              </AppText>
-            )}
-          </View>
+    <DropTarget onDrop={(files) => void photos.fillSlots(emptySlots, files)}>
+      <View style={[styles.content, isWide && styles.wideContent]}>
+        {!isWide && tips}
+        <View style={isWide && styles.gridColumn}>
+          <GuidedSlotsCard photos={photos} />
         </View>
-      </DropTarget>
+        <View style={[styles.content, isWide && layoutStyles.fill]}>
+          {isWide && tips}
+          <PhotoNotices photos={photos} />
+          <Row wraps style={styles.optionalSlots}>
+            {OPTIONAL_SLOTS.map((slot) => (
+              <OptionalSlotCard key={slot} {...photos.getTileProps(slot)} />
+            ))}
+          </Row>
+          {emptySlots.length > 0 && (
+            <Button
+              variant="outlined"
+              isCompact
+              icon={Images}
+              label={t("chooseFromGallery")}
+              onPress={() => void photos.fillFromGallery(emptySlots)}
+            />
+          )}
+          {emptySlots.length > 1 && (
+            <AppText variant="secondary" color="muted" isCentered>
+              {t("grid.galleryHint")}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </DropTarget>
+  );
+}
+
+/** The body of the Photos step. */
+export function PhotoGrid(props: DraftPhotosProps): ReactElement {
+  const photos = useDraftPhotos(props);
+  return (
+    <>
+      <GridContent photos={photos} />
       {photos.viewedSlot && (
         <DraftPhotoViewer photos={photos} initialSlot={photos.viewedSlot} />
       )}
