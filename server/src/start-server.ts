@@ -1,5 +1,6 @@
+import express from "express";
 import type { Context, Dependencies } from "./context";
-import { createApp } from "./http/create-app";
+import { configureApp } from "./http/configure-app";
 import { createHttpServer } from "./http/http-server";
 import { runJobs } from "./jobs/job-runner";
 import { startLiveServer } from "./live/live-server";
@@ -22,7 +23,8 @@ export async function startServer({
   ...dependencies
 }: ServerOptions): Promise<RunningServer> {
   const { host, port, transport, appSecret, rateLimits } = settings;
-  const httpServer = createHttpServer(transport);
+  const app = express();
+  const httpServer = createHttpServer(app, transport);
   const url = await httpServer.listen(host, port);
 
   const context: Context = {
@@ -31,7 +33,7 @@ export async function startServer({
     publicUrl: settings.publicUrl ?? url,
     rateLimiter: createRateLimiter(dependencies.pool, rateLimits, appSecret),
   };
-  httpServer.server.on("request", createApp(context, settings));
+  configureApp(app, context, settings);
   const liveServer = await startLiveServer(
     context,
     httpServer.server,

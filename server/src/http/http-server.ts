@@ -2,7 +2,9 @@ import { once } from "node:events";
 import http from "node:http";
 import https from "node:https";
 import { isIPv6, type AddressInfo } from "node:net";
+import type { Express } from "express";
 import type { Transport } from "../settings/server-settings";
+import { installMessageClasses } from "./message-classes";
 
 const SERVER_OPTIONS = {
   // Allows the largest upload at 20 kB/s.
@@ -21,15 +23,19 @@ interface HttpServer {
   close(): Promise<void>;
 }
 
-export function createHttpServer(transport: Transport): HttpServer {
+export function createHttpServer(
+  app: Express,
+  transport: Transport,
+): HttpServer {
+  const options = { ...SERVER_OPTIONS, ...installMessageClasses(app) };
   const server =
     transport.kind === "tls"
       ? https.createServer({
-          ...SERVER_OPTIONS,
+          ...options,
           cert: transport.cert,
           key: transport.key,
         })
-      : http.createServer(SERVER_OPTIONS);
+      : http.createServer(options);
   server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
 
   let activeRequestCount = 0;
@@ -40,6 +46,8 @@ export function createHttpServer(transport: Transport): HttpServer {
       if (!server.listening) closeUnusedConnections();
     });
   });
+
+  server.on("request", app);
 
   /** Node does not count a connection that has sent nothing yet as idle. */
   function closeUnusedConnections(): void {

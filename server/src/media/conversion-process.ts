@@ -20,6 +20,8 @@ export async function convertPhotoInChildProcess(
       process.execPath,
       [CONVERSION_ENTRY_PATH, path],
       {
+        // Lets the decoder's threads reuse each other's freed memory under glibc.
+        env: { ...process.env, MALLOC_ARENA_MAX: "1" },
         encoding: "buffer",
         maxBuffer: Infinity,
         timeout: CONVERSION_TIMEOUT_MS,

@@ -1,6 +1,5 @@
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { promisify } from "node:util";
 import { crc32 } from "node:zlib";
 import {
   createValidationError,
@@ -87,11 +86,13 @@ export async function receiveMultipart(
     _removeFile: (_request, _file, callback) => callback(null),
   };
 
-  try {
-    await promisify(
-      multer({ storage, limits: MULTIPART_LIMITS }).single("file"),
-    )(request, response);
-  } catch (error) {
+  const parseBody = multer({ storage, limits: MULTIPART_LIMITS }).single(
+    "file",
+  );
+  const error = await new Promise(
+    (resolve) => void parseBody(request, response, resolve),
+  );
+  if (error) {
     // A write that is still opening would recreate the file after it is discarded.
     await Promise.allSettled([pendingWrite]);
     throw toUploadError(error as Error);

@@ -1,6 +1,6 @@
-import type { Router } from "express";
+import express, { type Router } from "express";
 import type { Context } from "../../context";
-import { createApp } from "../../http/create-app";
+import { configureApp } from "../../http/configure-app";
 import type { Account } from "../support/accounts";
 import { setUpTestServer } from "../support/test-server";
 import { ACCOUNT_RULES } from "./account-rules";
@@ -46,7 +46,8 @@ function sendRequest(
 }
 
 test("the table covers every route of the server", () => {
-  const app = createApp({ publicUrl: server.url } as Context, {
+  const app = express();
+  configureApp(app, { publicUrl: server.url } as Context, {
     transport: { kind: "plain" },
   });
 

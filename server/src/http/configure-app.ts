@@ -22,14 +22,14 @@ import { forbidCaching, requireHttps, setSecurityHeaders } from "./security";
 
 const MAX_JSON_BYTES = 256 * 1024;
 
-export function createApp(
+export function configureApp(
+  app: Express,
   context: Context,
   {
     transport,
     webDirectory,
   }: Pick<ServerSettings, "transport" | "webDirectory">,
-): Express {
-  const app = express();
+): void {
   const parseJson = express.json({ limit: MAX_JSON_BYTES });
   app.disable("etag");
   if (transport.kind === "proxy") app.set("trust proxy", transport.hopCount);
@@ -66,5 +66,4 @@ export function createApp(
     throw new ServiceError("not_found");
   });
   app.use(createErrorHandler(context.logger));
-  return app;
 }
