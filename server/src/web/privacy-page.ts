@@ -11,8 +11,8 @@ const SECTIONS: Readonly<Record<string, readonly string[]>> = {
     "Orders and drafts: foot photos, pressure scans, shoe details, concerns, weight, prescription or notes, products and shipping address.",
     "Each order's status history, follow-ups and payment records. No card or bank details are asked for, and no money moves through the app.",
     "Photos are stored without their location. A PDF is stored exactly as you attach it.",
-    "The server's log holds account ids and the kind of each request, never names or order details. Your IP address is kept for about two hours, in scrambled form, to limit sign-in attempts.",
-    "Your device keeps drafts, photos and recently seen records so that the app works offline. Signing out removes them.",
+    "The server's log holds account ids and the kind of each request, never names or order details. Your IP address and the e-mail address that you type are kept for about two hours, in scrambled form, to limit sign-in attempts.",
+    "Your device keeps drafts, photos, recently seen orders and, in a clinic, the patient list, so that the app works offline. Signing out removes them. If your sign-in ends in another way, work that you have not sent stays on the device.",
   ],
   "Who sees it": [
     "In the app, only you see your drafts.",
@@ -20,17 +20,18 @@ const SECTIONS: Readonly<Record<string, readonly string[]>> = {
     "An order that you place for yourself is seen by you and the lab, never by a clinic.",
     "The lab's staff see every placed order. Whoever runs this server for the lab can reach everything stored on it.",
     "E-mails pass through the lab's mail provider. They hold a sign-in code, an invitation or an order number, never health details.",
+    "Dictation is done by your device's keyboard, whose maker may process what you say.",
     "There is no advertising, analytics or tracking. Data is encrypted in transit.",
   ],
   "How long it is kept": [
-    "Placed orders, with their files, payments and follow-ups, stay as the lab's business records. The app never deletes them.",
+    "Placed orders, with their files, payments and follow-ups, stay as the lab's business records. The app never deletes them, except a follow-up that its author takes back within 10 minutes.",
     `A draft that is untouched for ${RETENTION_DAYS.untouchedDraft} days is removed from the server.`,
     `A file that you replace or delete is erased within ${RETENTION_DAYS.garbageFile + 1} days. The lab's backups may hold it for longer.`,
   ],
   "Deleting your account": [
     "Sign in, open Settings and choose Delete account. A team's owner first makes a colleague the owner.",
-    "Your login, your drafts and the details that you saved about yourself are deleted at once.",
-    "Placed orders stay, and so does your name on them. A clinic's patient list stays with the clinic.",
+    "Your login, your drafts and the details that you saved about yourself are deleted at once. Your drafts' photos are erased like any deleted file.",
+    "Placed orders stay with everything on them, including names, addresses and photos. A clinic's patient list stays with the clinic.",
     "For a copy of your data, a correction or anything else, contact the lab.",
   ],
 };
