@@ -1,4 +1,5 @@
 import {
+  memo,
   useImperativeHandle,
   useRef,
   useState,
@@ -34,6 +35,18 @@ interface PagedListProps<Item> extends Omit<
   readonly empty: ReactNode;
 }
 
+function ListCell<Item>({
+  item,
+  renderRow,
+}: Pick<PagedListProps<Item>, "renderRow"> & {
+  readonly item: Item;
+}): ReactElement {
+  return <View style={styles.row}>{renderRow(item)}</View>;
+}
+
+/** `FlatList` renders every mounted cell again whenever its window moves. */
+const MemoizedCell = memo(ListCell) as typeof ListCell;
+
 /** A virtualized list that loads the next page near its end and shows the query's states. */
 export function PagedList<Item extends { readonly id: string }>({
   ref,
@@ -66,7 +79,7 @@ export function PagedList<Item extends { readonly id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <View style={styles.row}>{renderRow(item)}</View>
+        <MemoizedCell item={item} renderRow={renderRow} />
       )}
       ListHeaderComponent={
         <View
