@@ -1,16 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import {
-  mkdir,
-  open,
-  readdir,
-  readFile,
-  rename,
-  rm,
-  stat,
-} from "node:fs/promises";
+import { closeSync, createWriteStream, fsync, openSync } from "node:fs";
+import { mkdir, readdir, readFile, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Writable } from "node:stream";
+import { promisify } from "node:util";
+
+const syncDescriptor = promisify(fsync);
 
 const WRITE_OPTIONS = {
   flush: true,
@@ -49,11 +44,12 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
 
 /** A new directory entry survives a power cut only after its directory has been synced. */
 async function syncDirectory(directory: string): Promise<void> {
-  const handle = await open(directory);
+  // The directory was just written to, so opening it waits for no disk.
+  const descriptor = openSync(directory, "r");
   try {
-    await handle.sync();
+    await syncDescriptor(descriptor);
   } finally {
-    await handle.close();
+    closeSync(descriptor);
   }
 }
 
