@@ -1,11 +1,13 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Svg, { Circle, Text as SvgText } from "react-native-svg";
 import { useDebouncedValue } from "../../../../components";
-import { colors, motion, textStyles } from "../../../../theme/tokens";
+import { colors, textStyles } from "../../../../theme/tokens";
 import { TIMER_SECONDS } from "../../hooks/use-countdown";
 import { ProgressArc } from "../drawings/progress-arc";
+
+const FLASH_DURATION_MS = 120;
 
 /** Scales with the viewfinder, so that it can be read from standing height. */
 export function CountdownDigits({
@@ -44,30 +46,30 @@ export function CountdownDigits({
   );
 }
 
-/** Dims the viewfinder at the shutter, and adds a spinner when the photo is slow to arrive. */
+/**
+ * Dims the viewfinder at the shutter, and adds a spinner when the photo is slow to
+ * arrive. It does not fade: in Chromium, a scripted animation delays JPEG encoding.
+ */
 export function ShutterFlash({
   isBusy,
 }: {
   readonly isBusy: boolean;
-}): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(0));
+}): ReactElement | null {
+  const [isVisible, setIsVisible] = useState(false);
   const isSlow = useDebouncedValue(isBusy) && isBusy;
+  if (isBusy && !isVisible) setIsVisible(true);
 
   useEffect(() => {
-    Animated.timing(opacity, {
-      toValue: isBusy ? 1 : 0,
-      duration: isBusy ? 0 : motion.durationMs,
-      useNativeDriver: motion.useNativeDriver,
-    }).start();
-  }, [isBusy, opacity]);
+    if (isBusy) return;
+    const timer = setTimeout(() => setIsVisible(false), FLASH_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isBusy]);
 
+  if (!isVisible) return null;
   return (
-    <Animated.View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, styles.flash, { opacity }]}
-    >
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.flash]}>
       {isSlow && <ActivityIndicator size="large" color={colors.onDark} />}
-    </Animated.View>
+    </View>
   );
 }
 
