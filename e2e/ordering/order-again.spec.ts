@@ -76,7 +76,7 @@ test("Order again offers to retake its dated photos, and a retake keeps the draf
 }) => {
   await openReorder(page, clinician);
   await expect(
-    getVisibleText(page, /From an earlier order, taken \d+ \w+ \d{4}/),
+    getVisibleText(page, /From an earlier order, taken \d+\s\w+\s\d{4}/),
   ).toBeVisible();
   await auditScreen(page, "review-order-again");
   await getButton(page, /^Left, heel/).click();
