@@ -60,8 +60,6 @@ CREATE TABLE media (
   width integer,
   height integer,
   bytes integer NOT NULL,
-  -- Of the bytes as uploaded. It tells a resend from other content under the same id.
-  upload_checksum text NOT NULL,
   follow_up_id uuid REFERENCES follow_ups,
   follow_up_index integer,
   -- A follow-up photo is staged until its follow-up arrives. Only its uploader sees it.

@@ -1,8 +1,15 @@
-import { randomUUID } from "node:crypto";
-import { closeSync, createWriteStream, fsync, openSync } from "node:fs";
+import { createHash, randomUUID } from "node:crypto";
+import {
+  closeSync,
+  createReadStream,
+  createWriteStream,
+  fsync,
+  openSync,
+} from "node:fs";
 import { mkdir, readdir, readFile, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Writable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
 
 const syncDescriptor = promisify(fsync);
@@ -29,6 +36,7 @@ export interface MediaStore {
   getPath(storageKey: string): string;
   /** Resolves to undefined when there is no such file. */
   readFile(storageKey: string): Promise<Buffer | undefined>;
+  hashFile(storageKey: string): Promise<string>;
   deleteFile(storageKey: string): Promise<void>;
   /** Deletes what killed processes left unfinished before `cutoff`. */
   deleteTemporaryFiles(cutoff: Date): Promise<void>;
@@ -100,6 +108,11 @@ export async function openMediaStore(
     getPath,
     readFile: (storageKey) =>
       readFile(getPath(storageKey)).catch(ignoreMissingFile),
+    async hashFile(storageKey) {
+      const hash = createHash("sha256");
+      await pipeline(createReadStream(getPath(storageKey)), hash);
+      return hash.digest("hex");
+    },
     deleteFile: (storageKey) => rm(getPath(storageKey), { force: true }),
     async deleteTemporaryFiles(cutoff) {
       for (const name of await readdir(temporaryDirectory)) {

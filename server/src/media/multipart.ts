@@ -1,6 +1,5 @@
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { crc32 } from "node:zlib";
 import {
   createValidationError,
   LIMITS,
@@ -25,7 +24,6 @@ const TRAILING_BYTE_COUNT = 2;
 /** What is learned about a file while it streams to disk. */
 export interface FileSummary {
   byteCount: number;
-  crc: number;
   leadingBytes: Buffer;
   trailingBytes: Buffer;
 }
@@ -36,7 +34,6 @@ async function writeAndSummarize(
 ): Promise<FileSummary> {
   const summary = {
     byteCount: 0,
-    crc: 0,
     leadingBytes: Buffer.alloc(0),
     trailingBytes: Buffer.alloc(0),
   };
@@ -52,7 +49,6 @@ async function writeAndSummarize(
       chunk.subarray(-TRAILING_BYTE_COUNT),
     ]).subarray(-TRAILING_BYTE_COUNT);
     summary.byteCount += chunk.length;
-    summary.crc = crc32(chunk, summary.crc);
   });
   await pipeline(source, file.createWriteStream());
   return summary;

@@ -11,7 +11,6 @@ import { CAN_SEE_ORDER } from "../orders/access";
 /** What is stored about an upload but not sent to clients. */
 interface UploadFields {
   readonly revision: number;
-  readonly uploadChecksum: string;
   readonly uploadedBy: string;
 }
 
@@ -40,8 +39,7 @@ export function listMediaRows(
     db,
     {
       name: "list-media-rows",
-      text: `SELECT ${MEDIA_COLUMNS}, m.revision,
-                    m.upload_checksum AS "uploadChecksum", m.uploaded_by AS "uploadedBy"
+      text: `SELECT ${MEDIA_COLUMNS}, m.revision, m.uploaded_by AS "uploadedBy"
              FROM media m WHERE m.order_id = $1`,
     },
     [orderId],
@@ -74,8 +72,8 @@ export function listMediaOfSameKind(
 const INSERT_MEDIA = `
   INSERT INTO media AS m
     (uploaded_by, order_id, id, kind, revision, storage_key, mime, width, height, bytes,
-     upload_checksum, replaces_slot, taken_at, created_at)
-  SELECT $1::uuid, o.id, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16
+     replaces_slot, taken_at, created_at)
+  SELECT $1::uuid, o.id, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15
   FROM orders o WHERE ${CAN_SEE_ORDER} AND o.id = $4`;
 
 function toInsertValues(actor: Actor, media: NewMedia, now: Date): unknown[] {
@@ -90,7 +88,6 @@ function toInsertValues(actor: Actor, media: NewMedia, now: Date): unknown[] {
     media.width,
     media.height,
     media.bytes,
-    media.uploadChecksum,
     media.replacesSlot,
     media.takenAt,
     now,

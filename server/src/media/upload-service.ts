@@ -16,7 +16,7 @@ import {
   requireOrder,
 } from "../orders/access";
 import { assertSameContent } from "../orders/resend";
-import type { TemporaryFile } from "./media-store";
+import type { MediaStore, TemporaryFile } from "./media-store";
 import type { FileSummary } from "./multipart";
 import { normalizeFile } from "./normalize-file";
 import {
@@ -35,12 +35,7 @@ interface Upload {
   readonly summary: FileSummary;
 }
 
-function toMedia({
-  revision,
-  uploadChecksum,
-  uploadedBy,
-  ...media
-}: MediaRow): Media {
+function toMedia({ revision, uploadedBy, ...media }: MediaRow): Media {
   return media;
 }
 
@@ -56,7 +51,6 @@ function recordMediaInTransaction(
     kind,
     revision = Infinity,
     replacesSlot,
-    uploadChecksum,
     uploadedBy,
   } = media;
   return runTransaction(pool, async (db) => {
@@ -64,12 +58,7 @@ function recordMediaInTransaction(
     const rows = await listMediaRows(db, orderId);
     const stored = rows.find((row) => row.id === id);
     if (stored) {
-      assertSameContent(stored, {
-        kind,
-        replacesSlot,
-        uploadChecksum,
-        uploadedBy,
-      });
+      assertSameContent(stored, { kind, replacesSlot, uploadedBy });
       return toMedia(stored);
     }
 
@@ -106,6 +95,17 @@ async function recordMedia(
   return recordMediaInTransaction(context, actor, media);
 }
 
+/** Hashing only on a resend keeps that cost off every first upload. */
+async function assertSameBytes(
+  mediaStore: MediaStore,
+  storedKey: string,
+  resentKey: string,
+): Promise<void> {
+  const storedHash = await mediaStore.hashFile(storedKey);
+  const resentHash = await mediaStore.hashFile(resentKey);
+  if (storedHash !== resentHash) throw new ServiceError("id_conflict");
+}
+
 /** Commits the file before its row, so that a crash never leaves a row without a file. */
 export async function storeUpload(
   context: Context,
@@ -127,11 +127,13 @@ export async function storeUpload(
       replacesSlot:
         fields.kind === "followup" ? (fields.replacesSlot ?? null) : null,
       takenAt: (fields.takenAt ?? clock.now()).toISOString(),
-      uploadChecksum: `${summary.byteCount}:${summary.crc}`,
       uploadedBy: actor.id,
     });
-    if (media.storageKey !== storageKey)
+    if (media.storageKey !== storageKey) {
+      if (media.id === fields.id)
+        await assertSameBytes(mediaStore, media.storageKey, storageKey);
       await mediaStore.deleteFile(storageKey);
+    }
     return media;
   } catch (error) {
     // After any other error the row may have been committed, so its file must stay.
