@@ -1,6 +1,6 @@
 /** Scenes use the coordinates of the camera guides, so the feet line up with them. */
 export const SCENE_WIDTH = 300;
-export const SCENE_HEIGHT = 400;
+const SCENE_HEIGHT = 400;
 
 const BLUR_DEVIATIONS = { medium: 2, broad: 6.5 };
 

@@ -2,7 +2,6 @@ export const ROLES = ["clinician", "patient", "manufacturer"] as const;
 export type Role = (typeof ROLES)[number];
 
 export const SIGN_UP_ROLES = ["clinic", "patient"] as const;
-export type SignUpRole = (typeof SIGN_UP_ROLES)[number];
 
 export const PLACED_STATUSES = [
   "submitted",

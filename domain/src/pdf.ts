@@ -1,5 +1,5 @@
 /** PDF readers accept a header anywhere in this many leading bytes. */
-export const PDF_HEADER_SEARCH_BYTES = 1024;
+const PDF_HEADER_SEARCH_BYTES = 1024;
 
 /** Test for image formats first: image metadata can contain the same text. */
 export function hasPdfHeader(leadingBytes: Uint8Array): boolean {

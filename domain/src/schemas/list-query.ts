@@ -13,7 +13,7 @@ function splitCommaList(value: unknown): unknown {
   return typeof value === "string" ? value.split(",").filter(Boolean) : value;
 }
 
-export const pageQuerySchema = object({
+const pageQuerySchema = object({
   cursor: string().transform(omitEmptyString).nullable(),
   limit: number()
     .integer()
