@@ -67,6 +67,8 @@ test("the size scale, rarer concerns and More for the lab reach Review and the o
   await page.getByRole("button", { name: "More for the lab" }).click();
   await getTextbox(page, "Weight in kg").fill("140 lb");
   await getTextbox(page, "Needed by: Day").fill("1/3/2099");
+  await expect(getVisibleText(page, /day first or month first/)).toBeVisible();
+  await getTextbox(page, "Needed by: Day").fill("1 Mar 2099");
   await getTextbox(page, "Your reference").fill("PO-0042");
   await getButton(page, "Done").click();
 

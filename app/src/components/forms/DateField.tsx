@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { AppText } from "../display/AppText";
 import { Row } from "../layout/Row";
 import {
+  isAmbiguousDate,
   joinDateParts,
   splitDateParts,
   updateDateParts,
@@ -62,9 +63,11 @@ export function DateField({
   onSubmitEditing,
   ...texts
 }: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
   const monthRef = useRef<TextInput>(null);
   const yearRef = useRef<TextInput>(null);
   const [typedParts, setTypedParts] = useState(() => splitDateParts(value));
+  const [isPasteAmbiguous, setIsPasteAmbiguous] = useState(false);
   // `value` pads "1" to "01", which must not rewrite what is being typed.
   const parts =
     joinDateParts(typedParts) === value ? typedParts : splitDateParts(value);
@@ -75,6 +78,7 @@ export function DateField({
   function changePart(name: DatePartName, text: string): void {
     const nextParts = updateDateParts(parts, name, text);
     setTypedParts(nextParts);
+    setIsPasteAmbiguous(isAmbiguousDate(text));
     onChange(joinDateParts(nextParts));
 
     const isComplete = nextParts[name] !== "" && text.length >= 2;
@@ -82,9 +86,10 @@ export function DateField({
     if (isComplete && name === "month" && !nextParts.year) focusYear();
   }
 
-  const shared = { fieldLabel: texts.label, isInvalid: Boolean(texts.error) };
+  const error = isPasteAmbiguous ? t("date.ambiguous") : texts.error;
+  const shared = { fieldLabel: texts.label, isInvalid: Boolean(error) };
   return (
-    <FieldFrame {...texts}>
+    <FieldFrame {...texts} error={error}>
       <Row style={styles.parts}>
         <DatePartInput
           {...shared}

@@ -20,17 +20,44 @@ export function joinDateParts({ day, month, year }: DateParts): string {
     : "";
 }
 
-/** Applies typed text to one part. A pasted whole date, day first or year first, fills all three. */
+const MONTH_ABBREVIATIONS =
+  "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+
+/** True for `3/12/1984`, which is day first in Europe and month first in the US. */
+export function isAmbiguousDate(text: string): boolean {
+  const match = /^(\d\d?)[/-](\d\d?)[/-]\d+$/.exec(normalizeDigits(text));
+  if (!match) return false;
+  const [first, second] = match.slice(1).map(Number);
+  return first !== second && first <= 12 && second <= 12;
+}
+
+function parseWholeDate(
+  text: string,
+  numbers: readonly string[],
+): DateParts | null {
+  const [first, second, third] = numbers;
+  const monthIndex = MONTH_ABBREVIATIONS.findIndex((name) =>
+    text.toLowerCase().includes(name),
+  );
+  if (monthIndex >= 0 && numbers.length === 2)
+    return { day: first, month: String(monthIndex + 1), year: second };
+
+  if (numbers.length !== DATE_PART_NAMES.length) return null;
+  if (first.length === 4) return { year: first, month: second, day: third };
+  if (isAmbiguousDate(text)) return { day: "", month: "", year: third };
+  return Number(second) > 12
+    ? { month: first, day: second, year: third }
+    : { day: first, month: second, year: third };
+}
+
+/** Applies typed text to one part. A pasted whole date fills all three, or only the year if it is ambiguous. */
 export function updateDateParts(
   parts: DateParts,
   name: DatePartName,
   text: string,
 ): DateParts {
   const numbers: string[] = normalizeDigits(text).match(/\d+/g) ?? [];
-  if (numbers.length !== DATE_PART_NAMES.length)
-    return { ...parts, [name]: numbers.join("") };
-
-  const [day, month, year] =
-    numbers[0].length === 4 ? numbers.reverse() : numbers;
-  return { day, month, year };
+  return (
+    parseWholeDate(text, numbers) ?? { ...parts, [name]: numbers.join("") }
+  );
 }

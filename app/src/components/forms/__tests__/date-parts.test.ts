@@ -23,14 +23,26 @@ it("joins every date that is typed without leading zeros", () => {
   );
 });
 
-it.each(["12.3.1984", "12/03/1984", "1984-03-12"])(
-  "spreads the pasted date %s over the three parts",
-  (text) => {
-    expect(joinDateParts(updateDateParts(EMPTY_PARTS, "day", text))).toBe(
-      "1984-03-12",
-    );
-  },
-);
+it.each([
+  "25.3.1984",
+  "25/03/1984",
+  "3/25/1984",
+  "1984-03-25",
+  "25 Mar 1984",
+  "March 25th, 1984",
+])("spreads the pasted date %s over the three parts", (text) => {
+  expect(joinDateParts(updateDateParts(EMPTY_PARTS, "day", text))).toBe(
+    "1984-03-25",
+  );
+});
+
+it("never guesses the order of an ambiguous day and month", () => {
+  expect(updateDateParts(EMPTY_PARTS, "day", "3/12/1984")).toEqual({
+    day: "",
+    month: "",
+    year: "1984",
+  });
+});
 
 it("never guesses the century of a two-digit year", () => {
   expect(isIsoDate(joinDateParts({ day: "12", month: "3", year: "84" }))).toBe(
