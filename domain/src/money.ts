@@ -7,8 +7,9 @@ export interface Currency {
   readonly decimals: number;
 }
 
-// ISO 4217 also lists metals, accounting units and test codes.
-const NON_CURRENCY_CODE = /^X(AG|AU|B.|DR|PD|PT|SU|TS|UA|XX)$/;
+// ISO 4217 also lists metals, accounting units, test codes and funds.
+const NON_CURRENCY_CODE =
+  /^(X(AG|AU|B.|DR|PD|PT|SU|TS|UA|XX)|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;
 
 export const CURRENCIES: readonly Currency[] = currencyCodes.data
   .filter(({ code }) => !NON_CURRENCY_CODE.test(code))

@@ -7,20 +7,21 @@ export type ParsedAmount =
   | { readonly amountMinor: number; readonly error?: undefined }
   | { readonly amountMinor?: undefined; readonly error: ValidationKey };
 
-const CURRENCY_MARKER = /^(?:[a-z]{3}|[€£¥₹$])|(?:[a-z]{3}|[€£¥₹$])$/i;
+// Receipts put a marker on both sides: $120.00 USD.
+const CURRENCY_MARKERS = /^(?:[a-z]{3}|[€£¥₹$])|(?:[a-z]{3}|[€£¥₹$])$/gi;
 const CODES_BY_SYMBOL: Readonly<Partial<Record<string, RegExp>>> = {
   "€": /EUR/,
-  "£": /GBP|EGP|GIP|FKP|SHP/,
+  "£": /GBP|EGP|GIP|FKP|SHP|SSP|SYP/,
   "¥": /JPY|CNY/,
   "₹": /INR/,
-  $: /USD|CAD|AUD|NZD|SGD|HKD|TWD|MXN|ARS|CLP|COP/,
+  $: /ARS|AUD|BBD|BMD|BND|BSD|BZD|CAD|CLP|COP|CUC|CUP|DOP|FJD|GYD|HKD|JMD|KYD|LRD|MXN|NAD|NZD|SBD|SGD|SRD|TTD|TWD|USD|UYU|XCD/,
 };
 
 // Groups of two digits cover Indian notation: 1,20,000.
 const GROUPED_NUMBER =
   /^([1-9]\d{0,2}([., ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 const PLAIN_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
-const SINGLE_GROUP_OR_THREE_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const SINGLE_GROUP_OR_THREE_DECIMALS = /^[1-9]\d*([.,])\d{3}$/;
 
 function checkCurrencyMarker(
   marker: string,
@@ -33,10 +34,14 @@ function checkCurrencyMarker(
     : "amountInvalid";
 }
 
-/** `1,200` can be 1200 or 1.2, unless the currency has no decimals or the app itself writes it that way. */
+/**
+ * `1,200` can be 1200 or 1.2, unless the app itself writes it that way, or it
+ * is correctly grouped and the currency has no decimals.
+ */
 function isAmbiguous(numberText: string, decimals: number): boolean {
   const separator = SINGLE_GROUP_OR_THREE_DECIMALS.exec(numberText)?.[1];
-  if (!separator || decimals === 0) return false;
+  if (!separator) return false;
+  if (decimals === 0) return !GROUPED_NUMBER.test(numberText);
   return !(decimals >= 3 && separator === ".");
 }
 
@@ -60,15 +65,16 @@ export function parseAmount(text: string, currency: string): ParsedAmount {
   const normalized = normalizeDigits(text);
   if (normalized === "") return { error: "amountRequired" };
 
-  const marker = CURRENCY_MARKER.exec(normalized)?.[0].toUpperCase();
-  const markerError = marker ? checkCurrencyMarker(marker, currency) : null;
-  if (markerError) return { error: markerError };
+  for (const marker of normalized.match(CURRENCY_MARKERS) ?? []) {
+    const markerError = checkCurrencyMarker(marker.toUpperCase(), currency);
+    if (markerError) return { error: markerError };
+  }
 
   const numberText = normalized
-    .replace(CURRENCY_MARKER, "")
+    .replace(CURRENCY_MARKERS, "")
     .trim()
     .replace(/['’]/g, " ")
-    .replace(/[.,][-–]$/, "");
+    .replace(/[.,][-–—]$/, "");
   if (/^[-−]/.test(numberText)) return { error: "amountNotPositive" };
 
   const decimals = getCurrencyDecimals(currency);

@@ -25,6 +25,12 @@ describe("parseAmount", () => {
     ["1200", "JPY", 1200],
     ["１，２００", "JPY", 1200],
     ["1.255", "KWD", 1255],
+    ["1200.255", "KWD", 1200255],
+    ["1.200.000", "VND", 1200000],
+    ["$120.00 USD", "USD", 12000],
+    ["$120", "JMD", 12000],
+    ["CHF 120.—", "CHF", 12000],
+    ["\u061c١٢٠", "AED", 12000],
   ])("reads %s %s as %i minor units", (text, currency, amountMinor) => {
     expect(parseAmount(text, currency)).toEqual({ amountMinor });
   });
@@ -33,12 +39,16 @@ describe("parseAmount", () => {
     ["1,200", "EUR", "amountAmbiguous"],
     ["1.200", "EUR", "amountAmbiguous"],
     ["1,200", "KWD", "amountAmbiguous"],
+    ["1200,000", "EUR", "amountAmbiguous"],
+    ["1500.000", "IDR", "amountAmbiguous"],
+    ["1200.000", "VND", "amountAmbiguous"],
     ["12.5", "JPY", "amountHasDecimals"],
     ["0.505", "EUR", "amountTooPrecise"],
     ["0", "EUR", "amountNotPositive"],
     ["-5", "EUR", "amountNotPositive"],
     ["$120", "EUR", "amountCurrencyMismatch"],
     ["120 USD", "EUR", "amountCurrencyMismatch"],
+    ["$120.00 CAD", "USD", "amountCurrencyMismatch"],
     ["1e3", "EUR", "amountInvalid"],
     ["120 50", "EUR", "amountInvalid"],
     ["1.2.3", "EUR", "amountInvalid"],
@@ -60,6 +70,13 @@ describe("parseAmount", () => {
     );
   });
 });
+
+it.each(["XAU", "USN", "CHE"])(
+  "CURRENCIES excludes the non-currency %s",
+  (code) => {
+    expect(CURRENCIES.map((currency) => currency.code)).not.toContain(code);
+  },
+);
 
 describe("formatMoney", () => {
   it.each([
