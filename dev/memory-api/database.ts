@@ -26,6 +26,7 @@ export interface UserRow extends Mutable<User> {
 export interface InvitationRow extends SentInvitation {
   readonly role: ReceivedInvitation["role"];
   readonly clinicId: string | null;
+  readonly invitedBy: string | null;
 }
 
 interface SignInCodeRow {
@@ -46,7 +47,11 @@ export interface MediaRow extends Mutable<Media> {
   readonly uploadedBy: string;
 }
 
-export interface FollowUpRow extends FollowUp {
+export interface PaymentRow extends Mutable<Payment> {
+  voidedBy?: string;
+}
+
+export interface FollowUpRow extends Mutable<FollowUp> {
   isRead: boolean;
   isDeleted: boolean;
 }
@@ -64,9 +69,9 @@ export interface Database {
   updatedAtMsByPatientId: Record<string, number>;
   orders: OrderRow[];
   media: MediaRow[];
-  payments: Mutable<Payment>[];
+  payments: PaymentRow[];
   followUps: FollowUpRow[];
-  statusEvents: StatusEvent[];
+  statusEvents: Mutable<StatusEvent>[];
 }
 
 export function createEmptyDatabase(): Database {

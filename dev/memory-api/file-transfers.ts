@@ -31,6 +31,17 @@ export function createFileTransfers({
     return file;
   }
 
+  async function assertSameBytes(
+    media: Media,
+    bytes: Uint8Array,
+  ): Promise<void> {
+    const storedBytes = await readBytes(await readStoredFile(media));
+    const isSame =
+      storedBytes.length === bytes.length &&
+      storedBytes.every((byte, index) => byte === bytes[index]);
+    if (!isSame) throw new ServiceError("id_conflict");
+  }
+
   /** A download is the only way to write binary data into a `FileStore`. */
   async function saveToDevice(path: string, file: Blob): Promise<void> {
     const url = URL.createObjectURL(file);
@@ -53,7 +64,8 @@ export function createFileTransfers({
         upload.path,
         upload.mime,
       )) as Blob;
-      const metadata = inspectFile(await readBytes(file));
+      const bytes = await readBytes(file);
+      const metadata = inspectFile(bytes);
       const storageKey = createUuid();
       await storage.setFile(
         storageKey,
@@ -66,6 +78,9 @@ export function createFileTransfers({
           storageKey,
         });
       });
+      const isResend =
+        media.id === upload.id && media.storageKey !== storageKey;
+      if (isResend) await assertSameBytes(media, bytes);
       onProgress?.(1);
       return media;
     },

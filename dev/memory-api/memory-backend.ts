@@ -59,6 +59,7 @@ export function createMemoryBackend({
           email,
           role: "manufacturer",
           clinicId: null,
+          invitedBy: null,
         }),
       ),
   };

@@ -81,7 +81,7 @@ function createUser(
   database.users.push(user);
   if (user.role === "patient") {
     insertPatientRow(transaction, {
-      ...parseInput(patientSchema, { fullName: user.displayName, email }),
+      ...parseInput(patientSchema, { fullName: user.displayName }),
       id: createUuid(),
       clinicId: null,
       ownerUserId: user.id,

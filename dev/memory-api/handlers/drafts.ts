@@ -13,6 +13,7 @@ import type { OrderApi } from "../../../app/src/core/api/solewright-api";
 import type { Handlers, OrderRow, UserTransaction } from "../database";
 import {
   deleteDrafts,
+  getCopiedFields,
   getVisibleOrder,
   listVisibleOrders,
   toOrder,
@@ -20,26 +21,6 @@ import {
 } from "./order-access";
 import { getPatient, updatePatientRow } from "./patients";
 import { requireClinicId } from "./users";
-
-type CopiedFields = Pick<
-  OrderRow,
-  "patientName" | "patientDateOfBirth" | "clinicName" | "createdByName"
->;
-
-function getCopiedFields(
-  transaction: UserTransaction,
-  patientId: string,
-): CopiedFields {
-  const { database, user } = transaction;
-  const patient = getPatient(transaction, patientId);
-  return {
-    patientName: patient.fullName,
-    patientDateOfBirth: patient.dateOfBirth,
-    clinicName:
-      database.clinics.find(({ id }) => id === user.clinicId)?.name ?? null,
-    createdByName: user.displayName,
-  };
-}
 
 function getDraft(transaction: UserTransaction, orderId: string): OrderRow {
   const order = getVisibleOrder(transaction, orderId);
@@ -54,6 +35,7 @@ function insertDraft(
 ): OrderRow {
   const { database, user, now } = transaction;
   const isDirect = user.role === "patient";
+  const clinicId = isDirect ? null : requireClinicId(user);
   const drafts = listVisibleOrders(transaction).filter(
     ({ status }) => status === "draft",
   );
@@ -65,10 +47,11 @@ function insertDraft(
     number: null,
     status: "draft",
     channel: isDirect ? "direct" : "clinic",
-    clinicId: isDirect ? null : requireClinicId(user),
+    clinicId,
     revision: 0,
     patientId,
     createdBy: user.id,
+    createdByName: user.displayName,
     carrier: null,
     trackingNumber: null,
     cancellationReason: null,
@@ -76,7 +59,7 @@ function insertDraft(
     submittedAt: null,
     updatedAt: now.toISOString(),
     ...EMPTY_ORDER_FIELDS,
-    ...getCopiedFields(transaction, patientId),
+    ...getCopiedFields(transaction, { patientId, clinicId }),
   };
   database.orders.push(draft);
   return draft;
@@ -106,7 +89,7 @@ export function finalizeDraft(
   const placedOrders = transaction.database.orders.filter(
     ({ number }) => number !== null,
   );
-  Object.assign(draft, getCopiedFields(transaction, draft.patientId));
+  Object.assign(draft, getCopiedFields(transaction, draft));
   draft.number = formatOrderNumber(placedOrders.length + 1);
   draft.submittedAt = transaction.now.toISOString();
   if (draft.shipTo === "patient")
@@ -120,17 +103,14 @@ export const draftHandlers: Handlers<
 > = {
   saveDraft(transaction, orderId, input) {
     const { database, now } = transaction;
-    const { revision, ...fields } = parseInput(draftSchema, input);
+    const { revision, patientId, ...fields } = parseInput(draftSchema, input);
     const draft = database.orders.some(({ id }) => id === orderId)
       ? getDraft(transaction, orderId)
-      : insertDraft(transaction, orderId, fields.patientId);
+      : insertDraft(transaction, orderId, patientId);
 
     if (revision === undefined || revision >= draft.revision) {
-      Object.assign(
-        draft,
-        fields,
-        getCopiedFields(transaction, fields.patientId),
-      );
+      Object.assign(draft, fields);
+      draft.patientId = getPatient(transaction, patientId).id;
       draft.revision = revision ?? draft.revision;
       draft.updatedAt = now.toISOString();
     }

@@ -22,7 +22,6 @@ import {
   listTeamMembers,
   requireTeamKey,
   toUser,
-  type TeamKey,
 } from "./users";
 
 const INVITATION_LIFETIME_DAYS = 7;
@@ -69,7 +68,7 @@ export function listSentInvitations(
 /** Renews the team's earlier invitation to `email`, if there is one. */
 export function createInvitation(
   transaction: Transaction,
-  { email, ...team }: TeamKey & { readonly email: string },
+  { email, invitedBy, ...team }: Omit<InvitationRow, "id" | "expiresAt">,
 ): SentInvitation {
   const { database, now } = transaction;
   const earlier = database.invitations.find(
@@ -81,7 +80,7 @@ export function createInvitation(
     expiresAt: addDays(now, INVITATION_LIFETIME_DAYS).toISOString(),
   };
   deleteInvitation(transaction, invitation.id);
-  database.invitations.push({ ...invitation, ...team });
+  database.invitations.push({ ...invitation, ...team, invitedBy });
   sendMail(transaction, email, "You are invited to Solewright");
   return invitation;
 }
@@ -121,6 +120,7 @@ export const invitationHandlers: Handlers<
     }
     return createInvitation(transaction, {
       email,
+      invitedBy: transaction.user.id,
       ...requireTeamKey(transaction.user),
     });
   },

@@ -91,7 +91,12 @@ export function addMedia(
   } = parseInput(mediaUploadSchema, upload);
   const stored = database.media.find((row) => row.id === id);
   if (stored) {
-    assertSameContent(stored, { orderId, kind, bytes: file.bytes });
+    assertSameContent(stored, {
+      orderId,
+      kind,
+      replacesSlot,
+      uploadedBy: user.id,
+    });
     return toMedia(stored);
   }
 

@@ -8,11 +8,13 @@ import {
   type Media,
   type Order,
   type OrderDetail,
+  type Payment,
 } from "@solewright/domain";
 import type {
   FollowUpRow,
   MediaRow,
   OrderRow,
+  PaymentRow,
   Transaction,
   UserTransaction,
 } from "../database";
@@ -63,13 +65,12 @@ export function deleteDrafts(
   );
 }
 
-/** Stamps `order` as updated and queues an event for every user who can see it. */
+/** Queues an event for every user who can see `order`. */
 export function publishOrderChange(
-  { database, now, socketMessages }: Transaction,
+  { database, socketMessages }: Transaction,
   order: OrderRow,
   type: LiveEvent["type"],
 ): void {
-  order.updatedAt = now.toISOString();
   for (const user of database.users) {
     if (canSeeOrder(user, order)) {
       socketMessages.push({
@@ -94,6 +95,10 @@ export function toMedia({ revision, uploadedBy, ...media }: MediaRow): Media {
   return media;
 }
 
+export function toPayment({ voidedBy, ...payment }: PaymentRow): Payment {
+  return payment;
+}
+
 export function toFollowUp({
   isRead,
   isDeleted,
@@ -102,10 +107,26 @@ export function toFollowUp({
   return followUp;
 }
 
+/** A draft shows the current values of these fields; a placed order, the copies made at submit. */
+export function getCopiedFields(
+  { database }: Transaction,
+  { patientId, clinicId }: Pick<Order, "patientId" | "clinicId">,
+): Pick<Order, "patientName" | "patientDateOfBirth" | "clinicName"> {
+  const patient = database.patients.find(({ id }) => id === patientId);
+  if (!patient) throw new ServiceError("patient_not_found");
+  return {
+    patientName: patient.fullName,
+    patientDateOfBirth: patient.dateOfBirth,
+    clinicName:
+      database.clinics.find(({ id }) => id === clinicId)?.name ?? null,
+  };
+}
+
 export function toOrderDetail(
-  { database, user }: UserTransaction,
+  transaction: UserTransaction,
   order: OrderRow,
 ): OrderDetail {
+  const { database, user } = transaction;
   const isInOrder = ({ orderId }: { orderId: string }): boolean =>
     orderId === order.id;
   const media = database.media.filter(
@@ -117,12 +138,13 @@ export function toOrderDetail(
   const payments = database.payments.filter(isInOrder);
   return {
     ...order,
+    ...(order.status === "draft" && getCopiedFields(transaction, order)),
     pressureScanId:
       media.find(({ kind }) => kind === "pressure_scan")?.id ?? null,
     hasUnreadFollowUp: followUps.some((followUp) => isUnreadBy(user, followUp)),
     retakeSlots: getOpenRetakeSlots({ status: order.status, media, followUps }),
     media: media.map(toMedia),
-    payments,
+    payments: payments.map(toPayment),
     paidTotals: sumPayments(payments),
     followUps: followUps.map(toFollowUp),
     statusEvents: database.statusEvents.filter(isInOrder),

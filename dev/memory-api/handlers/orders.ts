@@ -58,6 +58,7 @@ function applyTransition(
     at: now.toISOString(),
   });
   order.status = input.to;
+  order.updatedAt = now.toISOString();
   publishOrderChange(
     transaction,
     order,

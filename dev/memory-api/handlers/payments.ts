@@ -7,7 +7,7 @@ import {
 } from "@solewright/domain";
 import type { OrderApi } from "../../../app/src/core/api/solewright-api";
 import type { Handlers } from "../database";
-import { getPlacedOrder, publishOrderChange } from "./order-access";
+import { getPlacedOrder, publishOrderChange, toPayment } from "./order-access";
 import { assertSameContent } from "./rows";
 
 export const paymentHandlers: Handlers<
@@ -24,7 +24,7 @@ export const paymentHandlers: Handlers<
     const stored = database.payments.find(({ id }) => id === content.id);
     if (stored) {
       assertSameContent(stored, content);
-      return stored;
+      return toPayment(stored);
     }
 
     const payment = {
@@ -51,10 +51,11 @@ export const paymentHandlers: Handlers<
 
     if (payment.voidedAt === null) {
       payment.voidedAt = now.toISOString();
+      payment.voidedBy = user.id;
       payment.voidedByName = user.displayName;
       payment.voidReason = reason;
       publishOrderChange(transaction, order, "payment");
     }
-    return payment;
+    return toPayment(payment);
   },
 };

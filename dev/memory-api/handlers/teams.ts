@@ -11,15 +11,19 @@ function getMember(transaction: UserTransaction, userId: string): UserRow {
   return member;
 }
 
-/** Leaves `member` as a clinician without a clinic, with no drafts and no session. */
+/** Leaves `member` as a clinician without a clinic, with no drafts, sent invitations or session. */
 export function revokeAccess(
   transaction: UserTransaction,
   member: UserRow,
 ): void {
+  const { database } = transaction;
   if (member.isOwner && listTeamMembers(transaction).length > 1) {
     throw new ServiceError("owner_must_transfer");
   }
   deleteDrafts(transaction, ({ createdBy }) => createdBy === member.id);
+  database.invitations = database.invitations.filter(
+    ({ invitedBy }) => invitedBy !== member.id,
+  );
   member.role = "clinician";
   member.clinicId = null;
   member.isOwner = false;
@@ -31,14 +35,14 @@ export const teamHandlers: Handlers<
   Pick<TeamApi, "getTeam" | "removeMember" | "transferOwnership">
 > = {
   getTeam: (transaction) => ({
-    members: listTeamMembers(transaction).map(
-      ({ id, displayName, email, isOwner }) => ({
+    members: listTeamMembers(transaction)
+      .sort((left, right) => Number(right.isOwner) - Number(left.isOwner))
+      .map(({ id, displayName, email, isOwner }) => ({
         id,
         displayName,
         email,
         isOwner,
-      }),
-    ),
+      })),
     invitations: listSentInvitations(transaction),
   }),
 

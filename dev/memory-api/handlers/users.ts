@@ -2,7 +2,7 @@ import { ServiceError, type User } from "@solewright/domain";
 import type { InvitationRow, UserRow, UserTransaction } from "../database";
 
 /** Identifies one clinic, or the lab. */
-export type TeamKey = Pick<InvitationRow, "role" | "clinicId">;
+type TeamKey = Pick<InvitationRow, "role" | "clinicId">;
 
 export function toUser({ isOwner, sessionVersion, ...user }: UserRow): User {
   return user;

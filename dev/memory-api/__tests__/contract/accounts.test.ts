@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { jest } from "@jest/globals";
 import { CONSENT_VERSION, SIGN_IN_CODE_MAX_ATTEMPTS } from "@solewright/domain";
 import { addMinutes } from "date-fns";
@@ -96,6 +97,35 @@ describeContract("accounts", (context) => {
     expect((await api.listPatients({})).items).toMatchObject([
       { fullName: "Patricia Lee" },
     ]);
+  });
+
+  test("a new patient account's record has no e-mail address", async () => {
+    expect((await context.patient.api.listPatients({})).items).toMatchObject([
+      { email: null },
+    ]);
+  });
+
+  test("an earlier order shows a renamed user's new name", async () => {
+    const { api } = context.clinician;
+    const { id } = await placeOrder(context.clinician);
+    await api.addFollowUp(id, { id: randomUUID(), note: "A note" });
+    const payment = await api.recordPayment(id, {
+      id: randomUUID(),
+      amountMinor: 1,
+      currency: "EUR",
+      method: "cash",
+      paidOn: "2025-03-01",
+    });
+    await api.voidPayment(id, payment.id, "Typo");
+
+    await api.updateProfile({ displayName: "Clea" });
+
+    expect(await context.lab.api.getOrder(id)).toMatchObject({
+      createdByName: "Clea",
+      statusEvents: [{ byName: "Clea" }],
+      followUps: [{ authorName: "Clea" }],
+      payments: [{ recordedByName: "Clea", voidedByName: "Clea" }],
+    });
   });
 
   test("the session of a deleted account expires", async () => {

@@ -53,6 +53,13 @@ describeContract("drafts", (context) => {
     ).toMatchObject({ revision: 5, shoeSize: 40 });
   });
 
+  test("a draft shows its patient's current name", async () => {
+    const { api } = context.clinician;
+    const { id, patientId } = await createDraft(context.clinician);
+    await api.savePatient(patientId, { fullName: "Maya Lee" });
+    expect((await api.getOrder(id)).patientName).toBe("Maya Lee");
+  });
+
   test("a draft for an unknown patient is refused", async () => {
     await expectRefusal(
       createDraft(context.clinician, { patientId: randomUUID() }),

@@ -40,6 +40,14 @@ describeContract("follow-ups", (context) => {
     });
   });
 
+  test("a follow-up leaves the order's updatedAt unchanged", async () => {
+    context.clock.setTime(addMinutes(new Date(), 1));
+    await addFollowUp(context.clinician);
+    expect((await context.lab.api.getOrder(order.id)).updatedAt).toBe(
+      order.updatedAt,
+    );
+  });
+
   test("a resend adds nothing", async () => {
     const followUp = await addFollowUp(context.clinician);
     await addFollowUp(context.clinician, { id: followUp.id });

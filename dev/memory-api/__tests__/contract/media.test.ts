@@ -68,6 +68,15 @@ describeContract("draft media", (context) => {
     );
   });
 
+  test("an id cannot be reused for other bytes of the same length", async () => {
+    const kind = "pressure_scan";
+    const { id } = await uploadToDraft(PDF, { kind });
+    await expectRefusal(
+      uploadToDraft(new Blob(["%PDF-1.4\n%%EOF"]), { id, kind }),
+      "id_conflict",
+    );
+  });
+
   test("a slot keeps the upload with the highest revision", async () => {
     await uploadToDraft(JPEG, { revision: 1 });
     const retake = await uploadToDraft(JPEG, { revision: 3 });

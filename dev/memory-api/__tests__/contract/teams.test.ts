@@ -99,6 +99,24 @@ describeContract("teams", (context) => {
     await expectRefusal(colleague.api.listOrders({}), "unauthenticated");
   });
 
+  test("removing a member withdraws only their invitations", async () => {
+    const { api } = context.clinician;
+    const colleague = await addColleague();
+    const ownerInvitation = await inviteToClinic(context.patient);
+    await colleague.api.sendInvitation(createLogin("New").email);
+    await api.removeMember(colleague.user.id);
+    expect((await api.getTeam()).invitations).toEqual([ownerInvitation]);
+  });
+
+  test("a new owner is listed first", async () => {
+    const { api } = context.clinician;
+    await api.transferOwnership((await addColleague()).user.id);
+    expect((await api.getTeam()).members).toMatchObject([
+      { displayName: "Colm" },
+      { displayName: "Cleo" },
+    ]);
+  });
+
   test("only the owner removes others", async () => {
     const colleague = await addColleague();
     await expectRefusal(
