@@ -118,8 +118,11 @@ const changePatient: DraftStep = async (scenario, order) => {
 };
 
 export const deleteDraft: DraftStep = async ({ app }, order) => {
-  await app.session.drafts.deleteDraft(order.id);
-  order.outcome = "deleted";
+  const { drafts } = app.session;
+  const problem = drafts.getDraft(order.id)?.problem;
+  await drafts.deleteDraft(order.id);
+  order.outcome =
+    problem?.type === "already_placed" ? "edited late" : "deleted";
 };
 
 async function pressSubmit(

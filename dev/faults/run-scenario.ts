@@ -97,12 +97,11 @@ async function runRandomStep(scenario: Scenario): Promise<void> {
 
 /** Submits every draft and retries every parked item. Rejects while the device still holds work. */
 async function finishWork(scenario: Scenario): Promise<void> {
-  const { app, countEvent } = scenario;
+  const { app } = scenario;
   for (const order of listOpenDrafts(scenario)) {
     const problem = app.session.drafts.getDraft(order.id)?.problem;
     if (problem?.type === "already_placed") {
       await deleteDraft(scenario, order);
-      countEvent("late edits reported");
     } else {
       await submitDraft(scenario, order);
       order.outcome = "placed";

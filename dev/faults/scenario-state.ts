@@ -14,7 +14,8 @@ export interface ExpectedOrder {
   content: OrderContent;
   /** The content at each press of Submit. */
   readonly submittedContents: OrderContent[];
-  outcome: "draft" | "placed" | "deleted";
+  /** "edited late": the app reported that an earlier submit had placed the order. */
+  outcome: "draft" | "placed" | "edited late" | "deleted";
   readonly payments: number[];
   readonly followUps: { note: string; photos: string[] }[];
 }

@@ -17,15 +17,16 @@ export async function startServerProcess(
   onCrash: () => void,
 ): Promise<ServerProcess> {
   let child: ChildProcess;
-  let exit: Promise<unknown>;
+  let exit: Promise<void>;
 
   async function spawnServer(port: number): Promise<string> {
     child = fork(ENTRY_URL, [JSON.stringify({ ...addresses, port })]);
     exit = once(child, "exit").then(([, signal]) => {
       if (signal !== "SIGKILL") onCrash();
     });
-    const [url] = (await once(child, "message")) as [string];
-    return url;
+    const message = await Promise.race([once(child, "message"), exit]);
+    if (!message) throw new Error("The server exited before it sent its URL");
+    return message[0] as string;
   }
 
   async function killServer(): Promise<void> {

@@ -45,7 +45,7 @@ export async function verifyScenario(scenario: Scenario): Promise<void> {
   const placedIds = placedOrders.map(({ id }) => id);
 
   for (const { id, outcome } of scenario.orders) {
-    if (outcome === "placed")
+    if (outcome !== "deleted")
       assert.ok(placedIds.includes(id), `Order ${id} was lost`);
   }
   for (const id of placedIds) {

@@ -9,17 +9,22 @@ it(
   async () => {
     const backend = await startTestBackend();
     const failures = [];
+    const eventNames = new Set();
 
     await Promise.all(
       SEEDS.map((seed) =>
-        runScenario(backend, seed).catch((error) =>
-          failures.push({ seed, message: error.message }),
+        runScenario(backend, seed, (name) => eventNames.add(name)).catch(
+          (error) => failures.push({ seed, message: error.message }),
         ),
       ),
     );
     await backend.close();
 
     expect(failures).toEqual([]);
+    // If every step failed, the comparison would pass with nothing to compare.
+    expect([...eventNames]).toEqual(
+      expect.arrayContaining(["placed drafts", "payments", "follow-ups"]),
+    );
   },
   TIMEOUT_MS,
 );

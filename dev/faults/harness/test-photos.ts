@@ -36,9 +36,10 @@ export async function readPhotoLabel(
   app: TestApp,
   path: string,
 ): Promise<string> {
-  const text = await app.files.readText(path);
-  const label = LABEL_PATTERN.exec(text)?.[1] ?? "";
-  return text === createLabelledPhoto(label).toString() ? label : "damaged";
+  const blob = (await app.files.getUploadPart(path, "image/jpeg")) as Blob;
+  const bytes = Buffer.from(await blob.arrayBuffer());
+  const label = LABEL_PATTERN.exec(bytes.toString())?.[1] ?? "";
+  return bytes.equals(createLabelledPhoto(label)) ? label : "damaged";
 }
 
 export async function downloadPhotoLabel(
