@@ -7,6 +7,8 @@ import {
   REACT_NATIVE_CLI_PATH,
 } from "./phone-project";
 
+const METRO_PORT = process.env.RCT_METRO_PORT || 8081;
+
 const [platform, ...launchArguments] = process.argv.slice(2);
 const children: ChildProcess[] = [];
 
@@ -20,7 +22,7 @@ function startProcess(
   label: string,
   [command, ...commandArguments]: string[],
   stdin: "inherit" | "ignore" = "ignore",
-): void {
+): ChildProcess {
   const child = spawn(command, commandArguments, {
     cwd: APP_DIRECTORY,
     stdio: [stdin, "inherit", "inherit"],
@@ -34,6 +36,16 @@ function startProcess(
     if (exitCode) exitWithError(`${label} failed. See docs/phone.md.`);
   });
   children.push(child);
+  return child;
+}
+
+/** True while the command for the other platform runs in this checkout. */
+async function isMetroRunning(): Promise<boolean> {
+  const response = await fetch(`http://localhost:${METRO_PORT}/status`).catch(
+    () => undefined,
+  );
+  const projectRoot = response?.headers.get("X-React-Native-Project-Root");
+  return decodeURI(projectRoot ?? "") === APP_DIRECTORY;
 }
 
 await fetch(`${DEV_SERVER_URL}/health`).catch(() =>
@@ -48,11 +60,16 @@ if (platform === "android") {
   const port = `tcp:${DEV_PORT}`;
   startProcess("adb", ["adb", "wait-for-device", "reverse", port, port]);
 }
-startProcess(
-  "Metro",
-  [...reactNative, "start", "--config", DEV_METRO_CONFIG_PATH],
-  "inherit",
-);
+if (!(await isMetroRunning())) {
+  const metro = startProcess(
+    "Metro",
+    [...reactNative, "start", "--config", DEV_METRO_CONFIG_PATH],
+    "inherit",
+  );
+  // Metro exits with 0 when its port is in use, and on Ctrl-C, which it reads
+  // as a key, so that no other process receives SIGINT.
+  metro.on("exit", () => exitWithError("Metro has stopped."));
+}
 startProcess(`The ${platform} build`, [
   ...reactNative,
   `run-${platform}`,
