@@ -17,7 +17,7 @@ export interface Inbox {
 
 /** The code in the first of `messages` that has one. */
 export function findSignInCode(
-  messages: readonly InboxMessage[],
+  messages: readonly Pick<InboxMessage, "subject">[],
 ): string | undefined {
   return messages.flatMap(({ subject }) => CODE_PATTERN.exec(subject) ?? [])[0];
 }

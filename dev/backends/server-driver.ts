@@ -26,17 +26,7 @@ export async function startServerDriver(
     url: server.url,
     pool: server.pool,
     smtpInbox,
-    inbox: {
-      listMessages: () =>
-        Promise.resolve(
-          smtpInbox.messages
-            .map((message) => ({
-              ...message,
-              receivedAt: message.receivedAt.toISOString(),
-            }))
-            .reverse(),
-        ),
-    },
+    inbox: smtpInbox,
     inviteLabMember: (email) => server.inviteLabMember(email),
     createClient: (device) => createHttpApi({ serverUrl: server.url, device }),
     async close() {

@@ -26,16 +26,25 @@ export function getDatabaseUrl(databaseName: string): string {
   return `${schemeAndAuthority}/${databaseName}${query}`;
 }
 
-/** Runs one statement in the server's maintenance database. */
-export async function queryServer(
+/** Runs one statement on a connection of its own. */
+export async function queryDatabase<Row extends pg.QueryResultRow>(
+  databaseUrl: string,
   statement: string,
   values?: unknown[],
-): Promise<pg.QueryResult> {
-  const client = new pg.Client(toClientConfig(getDatabaseUrl("postgres")));
+): Promise<pg.QueryResult<Row>> {
+  const client = new pg.Client(toClientConfig(databaseUrl));
   try {
     await client.connect();
-    return await client.query(statement, values);
+    return await client.query<Row>(statement, values);
   } finally {
     await client.end();
   }
+}
+
+/** Runs one statement in the server's maintenance database. */
+export function queryServer(
+  statement: string,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
+  return queryDatabase(getDatabaseUrl("postgres"), statement, values);
 }

@@ -1,11 +1,11 @@
 import { EventEmitter, once } from "node:events";
 import type { AddressInfo } from "node:net";
-import { normalizeEmail, SIGN_IN_CODE_LENGTH } from "@solewright/domain";
+import { normalizeEmail } from "@solewright/domain";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
+import { findSignInCode, type Inbox } from "../inbox";
 
 const WAIT_TIMEOUT_MS = 30_000;
-const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
 export interface InboxMessage {
   readonly to: string;
@@ -14,7 +14,7 @@ export interface InboxMessage {
   readonly receivedAt: Date;
 }
 
-export interface SmtpInbox {
+export interface SmtpInbox extends Inbox {
   readonly url: string;
   /** Oldest first. */
   readonly messages: readonly InboxMessage[];
@@ -56,6 +56,13 @@ export async function startSmtpInbox(port = 0): Promise<SmtpInbox> {
   return {
     url: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
     messages,
+    listMessages: () =>
+      Promise.resolve(
+        messages.toReversed().map((message) => ({
+          ...message,
+          receivedAt: message.receivedAt.toISOString(),
+        })),
+      ),
     async waitForMessage(predicate) {
       const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
       for (;;) {
@@ -65,10 +72,13 @@ export async function startSmtpInbox(port = 0): Promise<SmtpInbox> {
       }
     },
     getLatestCode: (email) =>
-      messages
-        .filter(({ to }) => email === undefined || to === normalizeEmail(email))
-        .flatMap(({ subject }) => CODE_PATTERN.exec(subject) ?? [])
-        .at(-1),
+      findSignInCode(
+        messages
+          .filter(
+            ({ to }) => email === undefined || to === normalizeEmail(email),
+          )
+          .reverse(),
+      ),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

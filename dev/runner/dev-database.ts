@@ -3,9 +3,9 @@ import {
   startServerDriver,
   type ServerDriverOptions,
 } from "../backends/server-driver";
+import { queryDatabase } from "../database/database-server";
 import { addSampleData } from "../sample-data/add-sample-data";
 import type { PhotoLoader } from "../sample-data/seed-context";
-import { queryDatabase } from "./query-database";
 import { restoreSampleMedia } from "./restore-sample-media";
 
 /**
@@ -27,7 +27,7 @@ interface DevDatabaseOptions extends DevStorage {
 }
 
 async function hasRows(databaseUrl: string, query: string): Promise<boolean> {
-  return (await queryDatabase(databaseUrl, `${query} LIMIT 1`)).length > 0;
+  return (await queryDatabase(databaseUrl, `${query} LIMIT 1`)).rowCount === 1;
 }
 
 async function seedDatabase(

@@ -2,13 +2,13 @@ import { existsSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import type { Media } from "@solewright/domain";
 import { openMediaStore } from "../../server/src/media/media-store";
+import { queryDatabase } from "../database/database-server";
 import { SAMPLE_ORDERS } from "../sample-data/add-sample-data";
 import type { PhotoLoader } from "../sample-data/seed-context";
 import {
   listSamplePhotos,
   type SamplePhoto,
 } from "../sample-data/submit-sample-order";
-import { queryDatabase } from "./query-database";
 
 const MEDIA_QUERY = `
   SELECT storage_key AS "storageKey", kind, replaces_slot AS "replacesSlot", number::int AS "orderNumber"
@@ -48,7 +48,7 @@ export async function restoreSampleMedia(
   loadPhoto: PhotoLoader,
 ): Promise<number> {
   const store = await openMediaStore(mediaDirectory);
-  const rows = await queryDatabase<MediaRow>(databaseUrl, MEDIA_QUERY);
+  const { rows } = await queryDatabase<MediaRow>(databaseUrl, MEDIA_QUERY);
   const missingRows = rows.filter(
     ({ storageKey }) => !existsSync(store.getPath(storageKey)),
   );
