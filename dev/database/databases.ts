@@ -47,9 +47,10 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 
 /** Creates the development database if it is absent, migrates it and returns its URL. */
 export async function ensureDevDatabase(): Promise<string> {
-  const { rowCount } = await queryServer("SELECT FROM pg_database WHERE datname = $1", [
-    DEV_DATABASE_NAME,
-  ]);
+  const { rowCount } = await queryServer(
+    "SELECT FROM pg_database WHERE datname = $1",
+    [DEV_DATABASE_NAME],
+  );
   if (rowCount === 0) await createDatabase(DEV_DATABASE_NAME);
   return migrateAndGetUrl(DEV_DATABASE_NAME);
 }
