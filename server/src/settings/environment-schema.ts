@@ -1,5 +1,6 @@
 import { accessSync, constants, statSync } from "node:fs";
 import { emailSchema } from "@solewright/domain";
+import parseAddresses from "nodemailer/lib/addressparser";
 import {
   number,
   object,
@@ -57,6 +58,15 @@ function isDatabaseUrl(value: string): boolean {
   );
 }
 
+/** Parses `value` as the mailer does, without the normalization that typed addresses get. */
+function isSender(value: string): boolean {
+  const senders = parseAddresses(value);
+  return (
+    senders.length === 1 &&
+    emailSchema.required().isValidSync(senders[0].address, { strict: true })
+  );
+}
+
 function isSmtpUrl(value: string): boolean {
   const { protocol, hostname } = new URL(value);
   return ["smtp:", "smtps:"].includes(protocol) && hostname !== "";
@@ -89,7 +99,7 @@ export const environmentSchema = object({
   ),
   MAIL_FROM: defineRequiredText(
     'a sender like "Lab <orders@example.com>"',
-    (value) => emailSchema.isValidSync(value),
+    isSender,
   ),
   MEDIA_DIR: defineRequiredText(
     "an existing directory that this user can write to",

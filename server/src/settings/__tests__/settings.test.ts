@@ -39,6 +39,8 @@ test.each([
   ["DATABASE_URL", "mysql://user:hunter2@db/solewright"],
   ["SMTP_URL", "mail.example.test:587"],
   ["MAIL_FROM", "The Lab"],
+  ["MAIL_FROM", "mailto:orders@example.test"],
+  ["MAIL_FROM", "orders@example.test, desk@example.test"],
   ["MEDIA_DIR", "/no/such/directory"],
   ["PUBLIC_URL", "http://orders.example.test"],
   ["PUBLIC_URL", "https://example.test/orders"],
