@@ -22,12 +22,20 @@ export function joinDateParts({ day, month, year }: DateParts): string {
 
 const MONTH_ABBREVIATIONS =
   "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+const TRAILING_TIME = /\d\d?:\d\d.*/;
+/** Countries that separate with dots put the day before the month. */
+const DOTTED_DATE = /\d\. ?\d+\. ?\d/;
+
+function extractNumbers(text: string): string[] {
+  return normalizeDigits(text).replace(TRAILING_TIME, "").match(/\d+/g) ?? [];
+}
 
 /** True for `3/12/1984`, which is day first in Europe and month first in the US. */
 export function isAmbiguousDate(text: string): boolean {
-  const match = /^(\d\d?)[/-](\d\d?)[/-]\d+$/.exec(normalizeDigits(text));
-  if (!match) return false;
-  const [first, second] = match.slice(1).map(Number);
+  const numbers = extractNumbers(text);
+  if (numbers.length !== DATE_PART_NAMES.length) return false;
+  if (DOTTED_DATE.test(normalizeDigits(text))) return false;
+  const [first, second] = numbers.map(Number);
   return first !== second && first <= 12 && second <= 12;
 }
 
@@ -56,7 +64,7 @@ export function updateDateParts(
   name: DatePartName,
   text: string,
 ): DateParts {
-  const numbers: string[] = normalizeDigits(text).match(/\d+/g) ?? [];
+  const numbers = extractNumbers(text);
   return (
     parseWholeDate(text, numbers) ?? { ...parts, [name]: numbers.join("") }
   );

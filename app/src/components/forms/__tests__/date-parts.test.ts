@@ -28,6 +28,8 @@ it.each([
   "25/03/1984",
   "3/25/1984",
   "1984-03-25",
+  "1984-03-25T00:00:00",
+  "DOB: 25/03/1984 0:00",
   "25 Mar 1984",
   "March 25th, 1984",
 ])("spreads the pasted date %s over the three parts", (text) => {
@@ -36,8 +38,25 @@ it.each([
   );
 });
 
-it("never guesses the order of an ambiguous day and month", () => {
-  expect(updateDateParts(EMPTY_PARTS, "day", "3/12/1984")).toEqual({
+it.each(["3.12.1984", "3. 12. 1984"])(
+  "reads the dotted date %s day first",
+  (text) => {
+    expect(joinDateParts(updateDateParts(EMPTY_PARTS, "day", text))).toBe(
+      "1984-12-03",
+    );
+  },
+);
+
+it.each([
+  "3/12/1984",
+  "3-12-1984",
+  "3 / 12 / 1984",
+  "3 12 1984",
+  "3/12/1984.",
+  "DOB: 3/12/1984",
+  "3/12/1984 0:00",
+])("never guesses the order of day and month in %s", (text) => {
+  expect(updateDateParts(EMPTY_PARTS, "day", text)).toEqual({
     day: "",
     month: "",
     year: "1984",
