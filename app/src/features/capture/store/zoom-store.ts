@@ -10,8 +10,9 @@ import {
 } from "../domain/zoom";
 
 interface ZoomGeometry {
-  readonly imageSize: PixelSize;
-  readonly frameSize: PixelSize;
+  /** Null until measured, as is `frameSize`. */
+  readonly imageSize: PixelSize | null;
+  readonly frameSize: PixelSize | null;
   /** In page coordinates. */
   readonly frameCenter: Vector;
 }
@@ -27,18 +28,18 @@ interface ZoomState extends ZoomGeometry {
 
 export type ZoomStore = StoreApi<ZoomState>;
 
-const UNMEASURED_SIZE = { width: 1, height: 1 };
-
 export function createZoomStore(): ZoomStore {
   return createStore<ZoomState>((set, get) => {
     function setZoom(zoom: Zoom): void {
-      set({ zoom: limitPan(zoom, get().imageSize, get().frameSize) });
+      const { imageSize, frameSize } = get();
+      const isMeasured = imageSize !== null && frameSize !== null;
+      set({ zoom: isMeasured ? limitPan(zoom, imageSize, frameSize) : zoom });
     }
 
     return {
       zoom: NO_ZOOM,
-      imageSize: UNMEASURED_SIZE,
-      frameSize: UNMEASURED_SIZE,
+      imageSize: null,
+      frameSize: null,
       frameCenter: { x: 0, y: 0 },
       setGeometry(geometry) {
         set(geometry);
