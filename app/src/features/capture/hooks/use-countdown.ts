@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { useDevice } from "../../../core/device";
 import { useAppStateChange } from "./use-app-state-change";
 
@@ -29,7 +29,8 @@ export function useCountdown(onElapsed: () => void): Countdown {
     onElapsed();
   });
 
-  useEffect(() => {
+  // A passive effect would start each second late, after the paint.
+  useLayoutEffect(() => {
     if (secondsLeft === null) return;
     const timer = setTimeout(() => advanceTo(secondsLeft - 1), 1000);
     return () => clearTimeout(timer);
