@@ -9,7 +9,7 @@ import type { BackendDriver } from "./backend-driver";
 
 export interface ServerDriver
   extends BackendDriver, Pick<LocalServer, "url" | "pool"> {
-  readonly smtpInbox: SmtpInbox;
+  readonly inbox: SmtpInbox;
   readonly close: () => Promise<void>;
 }
 
@@ -19,19 +19,18 @@ export type ServerDriverOptions = Omit<LocalServerOptions, "smtpUrl">;
 export async function startServerDriver(
   options: ServerDriverOptions,
 ): Promise<ServerDriver> {
-  const smtpInbox = await startSmtpInbox();
-  const server = await startLocalServer({ ...options, smtpUrl: smtpInbox.url });
+  const inbox = await startSmtpInbox();
+  const server = await startLocalServer({ ...options, smtpUrl: inbox.url });
 
   return {
     url: server.url,
     pool: server.pool,
-    smtpInbox,
-    inbox: smtpInbox,
+    inbox,
     inviteLabMember: (email) => server.inviteLabMember(email),
     createClient: (device) => createHttpApi({ serverUrl: server.url, device }),
     async close() {
       await server.close();
-      await smtpInbox.close();
+      await inbox.close();
     },
   };
 }

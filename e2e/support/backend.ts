@@ -22,7 +22,6 @@ export async function startBackend(serverOptions = {}) {
 
   return {
     ...driver,
-    inbox: { ...driver.inbox, ...driver.smtpInbox },
     advanceClock(durationMs) {
       clockOffsetMs += durationMs;
     },
