@@ -62,9 +62,9 @@ export async function dropNextResponse(page, method, urlPattern) {
 }
 
 /** Leaves matching requests unanswered. Returns the array that collects their routes. */
-export async function holdRequests(page, urlPattern) {
+export async function holdRequests(pageOrContext, urlPattern) {
   const routes = [];
-  await page.route(urlPattern, (route) => routes.push(route));
+  await pageOrContext.route(urlPattern, (route) => routes.push(route));
   return routes;
 }
 

@@ -81,8 +81,11 @@ test.describe("with a torch and a tilt sensor", () => {
   test("the level follows the tilt", async ({ page }) => {
     await openCamera(page);
 
-    await tiltDevice(page, 40);
-    await expect(page.getByText("Hold flat")).toBeVisible();
+    // A real sensor repeats its reading, so the app may subscribe after the first.
+    await expect(async () => {
+      await tiltDevice(page, 40);
+      await expect(page.getByText("Hold flat")).toBeVisible({ timeout: 1000 });
+    }).toPass();
     await auditScreen(page, "camera-level");
 
     await tiltDevice(page, 3);

@@ -19,6 +19,8 @@ test("a draft is still there after switching role and back", async ({
 }) => {
   await selectTestLogin(page, "Clinic");
   await startOrder(page, "Maya Okafor");
+  await getButton(page, "Close").click();
+  await expect(getVisibleText(page, "Continue Maya Okafor")).toBeVisible();
 
   await selectTestLogin(page, "Patient");
   await selectTestLogin(page, "Clinic");

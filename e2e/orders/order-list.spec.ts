@@ -67,7 +67,11 @@ test("a row shows the patient, products, status and what needs attention", async
     retakeSlots: ["foot_top_l"],
   });
 
-  const page = await openApp(clinician);
+  // Only today's orders show a time, and the test can run across midnight.
+  const page = await openApp(clinician, {
+    prepareContext: (context) =>
+      context.clock.setFixedTime(started.submittedAt),
+  });
 
   await expect(getRow(page, LONG_NAME)).toContainText(
     /\d\d:\d\d.*Insoles, Sandals ×2.*In production/,

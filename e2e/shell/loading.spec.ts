@@ -2,14 +2,17 @@ import { getHeading, holdRequests } from "../accounts/actions";
 import { auditScreen, createClinician, expect, test } from "../support";
 import { getButton } from "../support/wizard";
 
-const SETTINGS_PAGE = { path: "settings" };
+// The app prefetches the saved texts at start-up, so each route precedes the page.
 
 test("a screen shows a skeleton while it loads", async ({
   backend,
   openApp,
 }) => {
-  const page = await openApp(await createClinician(backend), SETTINGS_PAGE);
-  await holdRequests(page, `${backend.url}/prescription-texts`);
+  const page = await openApp(await createClinician(backend), {
+    path: "settings",
+    prepareContext: (context) =>
+      holdRequests(context, `${backend.url}/prescription-texts`),
+  });
 
   await getButton(page, /^Saved prescription texts/).click();
 
@@ -20,14 +23,17 @@ test("a screen shows a skeleton while it loads", async ({
 });
 
 test("a failed load can be retried", async ({ backend, openApp }) => {
-  const page = await openApp(await createClinician(backend), SETTINGS_PAGE);
-  await page.route(`${backend.url}/prescription-texts`, (route) =>
-    route.fulfill({ status: 500 }),
-  );
+  const page = await openApp(await createClinician(backend), {
+    path: "settings",
+    prepareContext: (context) =>
+      context.route(`${backend.url}/prescription-texts`, (route) =>
+        route.fulfill({ status: 500 }),
+      ),
+  });
   await getButton(page, /^Saved prescription texts/).click();
   await expect(getHeading(page, "That didn't load")).toBeVisible();
   await auditScreen(page, "load-failure");
-  await page.unrouteAll();
+  await page.context().unrouteAll();
 
   await getButton(page, "Retry").click();
 

@@ -38,6 +38,8 @@ export function installFakeMediaDevices({
     bitmap = await createImageBitmap(new Blob([bytes]));
     isMarkerWhite = !isMarkerWhite;
     Object.assign(canvas, { width: bitmap.width, height: bitmap.height });
+    // Resizing clears the canvas, and a blank frame would read as the black marker.
+    drawFrame();
   }
 
   /** A corner marker alternates between black and white, which tells a new frame from the last. */
