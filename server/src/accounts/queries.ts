@@ -30,7 +30,10 @@ export function findUserByEmail(
 export function lockUser(db: Queryable, userId: string): Promise<User> {
   return queryRow(
     db,
-    `SELECT ${USER_COLUMNS} FROM users u WHERE u.id = $1 FOR NO KEY UPDATE`,
+    {
+      name: "lock-user",
+      text: `SELECT ${USER_COLUMNS} FROM users u WHERE u.id = $1 FOR NO KEY UPDATE`,
+    },
     [userId],
   );
 }

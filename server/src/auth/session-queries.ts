@@ -63,12 +63,13 @@ export function findByAccessHash(
   db: Queryable,
   accessHash: Buffer,
   now: Date,
-): Promise<(PairState & User) | undefined> {
+): Promise<(PairState & { readonly user: User }) | undefined> {
   return queryOptionalRow(
     db,
     {
       name: "find-by-access-hash",
-      text: `SELECT ${PAIR_STATE_COLUMNS}, ${USER_COLUMNS}
+      text: `SELECT ${PAIR_STATE_COLUMNS},
+               (SELECT to_json(item) FROM (SELECT ${USER_COLUMNS}) item) AS "user"
              FROM token_pairs t
              JOIN sessions s ON s.id = t.session_id
              JOIN users u ON u.id = s.user_id

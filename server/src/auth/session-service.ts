@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
 import { ServiceError, type TokenPair, type User } from "@solewright/domain";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
@@ -28,7 +28,7 @@ function generateToken(): string {
 }
 
 function hashToken(token: string): Buffer {
-  return createHash("sha256").update(token).digest();
+  return hash("sha256", token, "buffer");
 }
 
 async function issueTokenPair(
@@ -67,7 +67,7 @@ export async function authenticateToken(
   const row = await findByAccessHash(pool, hashToken(accessToken), clock.now());
   if (!row) throw new ServiceError("unauthenticated");
 
-  const { pairId, sessionId, isCurrent, isSuccessor, ...user } = row;
+  const { pairId, sessionId, isSuccessor, user } = row;
   if (isSuccessor) await promotePair(pool, pairId);
   return { sessionId, user };
 }

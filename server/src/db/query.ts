@@ -8,7 +8,13 @@ export type Queryable = Pick<Pool, "query">;
  * A named statement is prepared once per connection. Name only frequent lookups
  * by key: a list needs a plan made for its parameter values.
  */
-type Statement = string | { readonly name: string; readonly text: string };
+interface NamedStatement {
+  readonly name: string;
+  /** Its columns must have JSON types, so select a timestamp with `to_iso_timestamp`. */
+  readonly text: string;
+}
+
+type Statement = string | NamedStatement;
 
 export async function queryRows<Row extends QueryResultRow>(
   db: Queryable,
@@ -19,11 +25,26 @@ export async function queryRows<Row extends QueryResultRow>(
   return rows;
 }
 
+/** Receives the row as one JSON value, which pg decodes far faster than its separate columns. */
+async function queryJsonRow<Row>(
+  db: Queryable,
+  { name, text }: NamedStatement,
+  values?: unknown[],
+): Promise<Row | undefined> {
+  const { rows } = await db.query<{ json: Row }>({
+    name,
+    text: `WITH result AS (${text}) SELECT to_json(result) AS json FROM result`,
+    values,
+  });
+  return rows.at(0)?.json;
+}
+
 export async function queryOptionalRow<Row extends QueryResultRow>(
   db: Queryable,
   statement: Statement,
   values?: unknown[],
 ): Promise<Row | undefined> {
+  if (typeof statement !== "string") return queryJsonRow(db, statement, values);
   const rows = await queryRows<Row>(db, statement, values);
   return rows.at(0);
 }

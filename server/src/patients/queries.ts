@@ -84,10 +84,11 @@ export function lockPatient(
   actor: Actor,
   patientId: string,
 ): Promise<Patient | undefined> {
-  return queryOptionalRow(db, `${SELECT_PATIENT} FOR NO KEY UPDATE`, [
-    ...toActorValues(actor),
-    patientId,
-  ]);
+  return queryOptionalRow(
+    db,
+    { name: "lock-patient", text: `${SELECT_PATIENT} FOR NO KEY UPDATE` },
+    [...toActorValues(actor), patientId],
+  );
 }
 
 /** Returns undefined when the id belongs to a patient whom `actor` cannot see. */
