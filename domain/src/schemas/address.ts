@@ -2,7 +2,14 @@ import { object } from "yup";
 import { COUNTRY_CODES } from "../countries";
 import { createTextSchema, lineSchema } from "./fields";
 
-const countrySchema = createTextSchema((text) => text.trim().toUpperCase());
+// Not `oneOf`, which copies its list of values for every validation.
+const countrySchema = createTextSchema((text) =>
+  text.trim().toUpperCase(),
+).test(
+  "country",
+  "countryRequired",
+  (code) => !code || COUNTRY_CODES.includes(code),
+);
 
 /** An address in a draft, where any part can still be empty. */
 export const partialAddressSchema = object({
@@ -12,16 +19,12 @@ export const partialAddressSchema = object({
   city: lineSchema.default(""),
   region: lineSchema.nullable(),
   postcode: lineSchema.default(""),
-  country: countrySchema
-    .oneOf(["", ...COUNTRY_CODES], "countryRequired")
-    .default(""),
+  country: countrySchema.default(""),
 });
 
 export const addressSchema = partialAddressSchema.shape({
   line1: lineSchema.required("line1Required"),
   city: lineSchema.required("cityRequired"),
   postcode: lineSchema.required("postcodeRequired"),
-  country: countrySchema
-    .oneOf(COUNTRY_CODES, "countryRequired")
-    .required("countryRequired"),
+  country: countrySchema.required("countryRequired"),
 });
