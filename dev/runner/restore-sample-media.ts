@@ -1,5 +1,4 @@
 import { existsSync } from "node:fs";
-import { writeFile } from "node:fs/promises";
 import type { Media } from "@solewright/domain";
 import { openMediaStore } from "../../server/src/media/media-store";
 import { queryDatabase } from "../database/database-server";
@@ -58,9 +57,10 @@ export async function restoreSampleMedia(
       const photo = findSamplePhoto(row);
       if (!photo) return;
       const blob = await loadPhoto(photo.kind, photo);
-      const file = store.createTemporaryFile();
-      await writeFile(file.path, Buffer.from(await blob.arrayBuffer()));
-      await file.commit(row.storageKey);
+      await store.writeFile(
+        row.storageKey,
+        Buffer.from(await blob.arrayBuffer()),
+      );
     }),
   );
   return missingRows.filter((row) => !findSamplePhoto(row)).length;

@@ -47,9 +47,10 @@ export function configureApp(
   app.use("/auth", parseJson);
   app.use(createAuthRouter(context));
 
-  app.use(requireUser(context), limitWrites(context), parseJson);
+  app.use(requireUser(context), limitWrites(context));
+  app.use(createMediaRouter(context));
   app.use(
-    createMediaRouter(context),
+    parseJson,
     createOrderRouter(context),
     createPaymentRouter(context),
     createFollowUpRouter(context),

@@ -4,6 +4,13 @@ import type { Metadata } from "sharp";
 
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 const EXIF_HEADER = "Exif\0\0";
+/** Apple's encoder adds this to every JPEG: an empty IPTC resource, then its MD5 digest. */
+const EMPTY_IPTC_BLOCK = Buffer.concat([
+  Buffer.from("Photoshop 3.0\0"),
+  Buffer.from("8BIM\x04\x04\0\0\0\0\0\0"),
+  Buffer.from("8BIM\x04\x25\0\0\0\0\0\x10"),
+  Buffer.from("d41d8cd98f00b204e9800998ecf8427e", "hex"),
+]);
 
 /** An EXIF block that cannot be parsed counts as holding a location. */
 async function mayHoldLocation(exif: Buffer): Promise<boolean> {
@@ -36,7 +43,7 @@ export async function isCleanJpeg(
     Math.max(width, height) <= PHOTO_LONG_EDGE_PX &&
     trailingBytes.equals(JPEG_END_MARKER) &&
     !xmp &&
-    !iptc &&
+    (!iptc || iptc.equals(EMPTY_IPTC_BLOCK)) &&
     !(exif && (await mayHoldLocation(exif)))
   );
 }

@@ -6,7 +6,15 @@ import {
   fsync,
   openSync,
 } from "node:fs";
-import { mkdir, readdir, readFile, rename, rm, stat } from "node:fs/promises";
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import path from "node:path";
 import type { Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
@@ -14,9 +22,9 @@ import { promisify } from "node:util";
 
 const syncDescriptor = promisify(fsync);
 
-const WRITE_OPTIONS = {
-  flush: true,
-  mode: 0o600,
+const FILE_MODE = 0o600;
+const STREAM_OPTIONS = {
+  mode: FILE_MODE,
   // Lets several socket reads share one write call.
   highWaterMark: 256 * 1024,
 };
@@ -24,9 +32,11 @@ const WRITE_OPTIONS = {
 /** A file being written. It gets a storage key only when it is complete. */
 export interface TemporaryFile {
   readonly path: string;
-  /** The stream syncs the file to disk before it closes. */
   createWriteStream(): Writable;
-  /** Moves the file to `storageKey`, atomically and durably. */
+  /**
+   * Moves the file to `storageKey` and syncs it. A power cut before it resolves
+   * can leave a partial file there, so record the key only afterwards.
+   */
   commit(storageKey: string): Promise<void>;
   discard(): Promise<void>;
 }
@@ -36,6 +46,8 @@ export interface MediaStore {
   getPath(storageKey: string): string;
   /** Resolves to undefined when there is no such file. */
   readFile(storageKey: string): Promise<Buffer | undefined>;
+  /** Atomic: after a crash the file is whole or absent. */
+  writeFile(storageKey: string, content: Buffer): Promise<void>;
   hashFile(storageKey: string): Promise<string>;
   deleteFile(storageKey: string): Promise<void>;
   /** Deletes what killed processes left unfinished before `cutoff`. */
@@ -50,10 +62,10 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   if (error.code !== "ENOENT") throw error;
 }
 
-/** A new directory entry survives a power cut only after its directory has been synced. */
-async function syncDirectory(directory: string): Promise<void> {
-  // The directory was just written to, so opening it waits for no disk.
-  const descriptor = openSync(directory, "r");
+/** A new file survives a power cut only after both it and its directory have been synced. */
+async function syncPath(fileOrDirectoryPath: string): Promise<void> {
+  // It was just written to, so opening it waits for no disk.
+  const descriptor = openSync(fileOrDirectoryPath, "r");
   try {
     await syncDescriptor(descriptor);
   } finally {
@@ -67,20 +79,18 @@ async function createDirectory(directory: string): Promise<void> {
   let created = directory;
   while (firstCreated && created.startsWith(firstCreated)) {
     created = path.dirname(created);
-    await syncDirectory(created);
+    await syncPath(created);
   }
 }
 
 async function moveFile(sourcePath: string, targetPath: string): Promise<void> {
-  const directory = path.dirname(targetPath);
   try {
     await rename(sourcePath, targetPath);
   } catch (error) {
     ignoreMissingFile(error as NodeJS.ErrnoException);
-    await createDirectory(directory);
+    await createDirectory(path.dirname(targetPath));
     await rename(sourcePath, targetPath);
   }
-  await syncDirectory(directory);
 }
 
 export async function openMediaStore(
@@ -97,8 +107,20 @@ export async function openMediaStore(
     const temporaryPath = path.join(temporaryDirectory, randomUUID());
     return {
       path: temporaryPath,
-      createWriteStream: () => createWriteStream(temporaryPath, WRITE_OPTIONS),
-      commit: (storageKey) => moveFile(temporaryPath, getPath(storageKey)),
+      createWriteStream: () => createWriteStream(temporaryPath, STREAM_OPTIONS),
+      async commit(storageKey) {
+        const targetPath = getPath(storageKey);
+        await moveFile(temporaryPath, targetPath);
+        try {
+          await Promise.all([
+            syncPath(targetPath),
+            syncPath(path.dirname(targetPath)),
+          ]);
+        } catch (error) {
+          await rm(targetPath, { force: true });
+          throw error;
+        }
+      },
       discard: () => rm(temporaryPath, { force: true }),
     };
   }
@@ -108,6 +130,16 @@ export async function openMediaStore(
     getPath,
     readFile: (storageKey) =>
       readFile(getPath(storageKey)).catch(ignoreMissingFile),
+    async writeFile(storageKey, content) {
+      const file = createTemporaryFile();
+      try {
+        await writeFile(file.path, content, { mode: FILE_MODE, flush: true });
+        await moveFile(file.path, getPath(storageKey));
+      } catch (error) {
+        await file.discard();
+        throw error;
+      }
+    },
     async hashFile(storageKey) {
       const hash = createHash("sha256");
       await pipeline(createReadStream(getPath(storageKey)), hash);

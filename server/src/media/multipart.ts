@@ -1,5 +1,3 @@
-import type { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 import {
   createValidationError,
   LIMITS,
@@ -7,6 +5,7 @@ import {
 } from "@solewright/domain";
 import type { Request, Response } from "express";
 import multer from "multer";
+import { writeAndSummarize, type FileSummary } from "./file-summary";
 import type { TemporaryFile } from "./media-store";
 
 const MULTIPART_LIMITS = {
@@ -17,42 +16,6 @@ const MULTIPART_LIMITS = {
   fieldNestingDepth: 0,
 };
 const MAX_REQUEST_BYTES = LIMITS.fileBytes + 64 * 1024;
-/** Enough for the file type, and for the header of a JPEG that the app makes. */
-const LEADING_BYTE_COUNT = 8 * 1024;
-const TRAILING_BYTE_COUNT = 2;
-
-/** What is learned about a file while it streams to disk. */
-export interface FileSummary {
-  byteCount: number;
-  leadingBytes: Buffer;
-  trailingBytes: Buffer;
-}
-
-async function writeAndSummarize(
-  source: Readable,
-  file: TemporaryFile,
-): Promise<FileSummary> {
-  const summary = {
-    byteCount: 0,
-    leadingBytes: Buffer.alloc(0),
-    trailingBytes: Buffer.alloc(0),
-  };
-  source.on("data", (chunk: Buffer) => {
-    if (summary.byteCount < LEADING_BYTE_COUNT) {
-      summary.leadingBytes = Buffer.concat([
-        summary.leadingBytes,
-        chunk.subarray(0, LEADING_BYTE_COUNT - summary.byteCount),
-      ]);
-    }
-    summary.trailingBytes = Buffer.concat([
-      summary.trailingBytes,
-      chunk.subarray(-TRAILING_BYTE_COUNT),
-    ]).subarray(-TRAILING_BYTE_COUNT);
-    summary.byteCount += chunk.length;
-  });
-  await pipeline(source, file.createWriteStream());
-  return summary;
-}
 
 /** A failed system call is the server's fault. Any other error comes from parsing the body. */
 function toUploadError(error: NodeJS.ErrnoException): Error {

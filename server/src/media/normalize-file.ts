@@ -10,9 +10,9 @@ import { filetypemime } from "magic-bytes.js";
 import pLimit from "p-limit";
 import type { Context } from "../context";
 import { isCleanJpeg } from "./clean-jpeg";
+import type { FileSummary } from "./file-summary";
 import { isDecodableMime, readImageMetadata } from "./images";
 import type { TemporaryFile } from "./media-store";
-import type { FileSummary } from "./multipart";
 
 /** A conversion takes tens of megabytes, and is rare because the app sends clean JPEGs. */
 const limitConversions = pLimit(1);
@@ -28,10 +28,9 @@ async function normalizeImage(
   file: TemporaryFile,
   summary: FileSummary,
 ): Promise<FileProperties> {
-  // Reading from memory takes half the CPU, and only a long header needs the file.
-  const metadata = await readImageMetadata(summary.leadingBytes)
-    .catch(() => readImageMetadata(file.path))
-    .catch(refuseAsDamaged);
+  const metadata =
+    summary.imageMetadata ??
+    (await readImageMetadata(file.path).catch(refuseAsDamaged));
   const { width, height } = metadata;
   if (width * height > LIMITS.imagePixels)
     throw new ServiceError("image_too_large");
@@ -58,11 +57,12 @@ export async function normalizeFile(
   summary: FileSummary,
   kind: MediaKind,
 ): Promise<FileProperties> {
-  const { byteCount, leadingBytes } = summary;
+  const { byteCount, leadingBytes, imageMetadata } = summary;
   if (byteCount === 0) throw new ServiceError("file_empty");
-  if (filetypemime(leadingBytes).some(isDecodableMime)) {
-    return normalizeImage(context, file, summary);
-  }
+  const isImage =
+    imageMetadata?.format === "jpeg" ||
+    filetypemime(leadingBytes).some(isDecodableMime);
+  if (isImage) return normalizeImage(context, file, summary);
 
   if (!hasPdfHeader(leadingBytes)) throw new ServiceError("file_unsupported");
   if (kind !== "pressure_scan") throw new ServiceError("pdf_not_allowed");

@@ -2,10 +2,10 @@ import { mediaUploadSchema, parseInput } from "@solewright/domain";
 import { Router } from "express";
 import type { Context } from "../context";
 import { parseId, parseOrderId } from "../http/parse-id";
-import { findOrderState, requireOrder } from "../orders/access";
 import { receiveMultipart } from "./multipart";
 import { getMedia, removeMedia } from "./service";
 import { getThumbnail } from "./thumbnails";
+import { createUploadAuthorizer } from "./upload-authorizer";
 import { storeUpload } from "./upload-service";
 
 // The media directory may itself be below a dot directory.
@@ -13,19 +13,19 @@ const SEND_OPTIONS = { dotfiles: "allow", lastModified: false } as const;
 
 export function createMediaRouter(context: Context): Router {
   const { pool, mediaStore } = context;
+  const authorizeUpload = createUploadAuthorizer(pool);
   const router = Router();
 
   router.post("/orders/:orderId/media", async (request, response) => {
     const { user, params } = request;
-    const order = requireOrder(
-      await findOrderState(pool, user, parseOrderId(params)),
-    );
+    const orderId = parseOrderId(params);
+    await authorizeUpload(user, orderId);
 
     const file = mediaStore.createTemporaryFile();
     try {
       const summary = await receiveMultipart(request, response, file);
       const fields = parseInput(mediaUploadSchema, request.body);
-      const media = await storeUpload(context, user, order.id, {
+      const media = await storeUpload(context, user, orderId, {
         fields,
         file,
         summary,

@@ -1,4 +1,3 @@
-import { pipeline } from "node:stream/promises";
 import type { Context } from "../context";
 import { encodeThumbnail } from "./images";
 import { toThumbnailKey } from "./storage-keys";
@@ -13,14 +12,11 @@ export async function getThumbnail(
   if (stored) return stored;
 
   const thumbnail = await encodeThumbnail(mediaStore.getPath(storageKey));
-  const file = mediaStore.createTemporaryFile();
   try {
-    await pipeline([thumbnail], file.createWriteStream());
-    await file.commit(thumbnailKey);
+    await mediaStore.writeFile(thumbnailKey, thumbnail);
   } catch (error) {
     // Orders stay viewable on a full disk.
     logger.warn({ err: error }, "Thumbnail not stored");
-    await file.discard();
   }
   return thumbnail;
 }

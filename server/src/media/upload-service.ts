@@ -16,8 +16,8 @@ import {
   requireOrder,
 } from "../orders/access";
 import { assertSameContent } from "../orders/resend";
+import type { FileSummary } from "./file-summary";
 import type { MediaStore, TemporaryFile } from "./media-store";
-import type { FileSummary } from "./multipart";
 import { normalizeFile } from "./normalize-file";
 import {
   deleteMediaRow,
@@ -114,14 +114,24 @@ export async function storeUpload(
   { fields, file, summary }: Upload,
 ): Promise<Media> {
   const { mediaStore, clock } = context;
-  const properties = await normalizeFile(context, file, summary, fields.kind);
-  const storageKey = generateStorageKey(properties.mime);
+  const { mime, width, height, bytes } = await normalizeFile(
+    context,
+    file,
+    summary,
+    fields.kind,
+  );
+  const storageKey = generateStorageKey(mime);
   await file.commit(storageKey);
 
   try {
     const media = await recordMedia(context, actor, {
-      ...fields,
-      ...properties,
+      id: fields.id,
+      kind: fields.kind,
+      revision: fields.revision,
+      mime,
+      width,
+      height,
+      bytes,
       orderId,
       storageKey,
       replacesSlot:

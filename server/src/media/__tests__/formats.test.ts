@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { crc32 } from "node:zlib";
 import { LIMITS } from "@solewright/domain";
 import sharp from "sharp";
@@ -61,6 +62,26 @@ function insertBytes(content: Buffer, index: number, bytes: number[]) {
     content.subarray(index),
   ]);
 }
+
+/** Adds an APP13 segment with `iptcEntries` and their digest, as Apple's encoder writes it. */
+function insertIptcSegment(photo: Buffer, iptcEntries: Buffer) {
+  const payload = [
+    ...Buffer.from("Photoshop 3.0\x008BIM\x04\x04\0\0\0\0\0"),
+    iptcEntries.length,
+    ...iptcEntries,
+    ...Buffer.from("8BIM\x04\x25\0\0\0\0\0\x10"),
+    ...hash("md5", iptcEntries, "buffer"),
+  ];
+  return insertBytes(photo, 2, [0xff, 0xed, 0, payload.length + 2, ...payload]);
+}
+
+test("a JPEG with an iPhone's empty IPTC block is stored byte for byte", async () => {
+  const photo = insertIptcSegment(PHOTO, Buffer.alloc(0));
+
+  const { stored } = await uploadAndDownload(photo);
+
+  expect(stored.equals(photo)).toBe(true);
+});
 
 test("a JPEG as the app makes it is stored byte for byte", async () => {
   const photo = await createImage(1536, 2048)
@@ -176,6 +197,16 @@ test.each([
   expect(await sharp(stored).metadata()).not.toHaveProperty(block);
 });
 
+test("a location in IPTC is not stored", async () => {
+  const cityEntry = Buffer.from("\x1c\x02\x5a\0\x07Dresden");
+
+  const { stored } = await uploadAndDownload(
+    insertIptcSegment(PHOTO, cityEntry),
+  );
+
+  expect(stored.includes("Dresden")).toBe(false);
+});
+
 test("a location at the end of a long header is not stored", async () => {
   const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/">${" ".repeat(30_000)}51.05N</x:xmpmeta>`;
 
@@ -238,6 +269,14 @@ test.each([false, true])(
     );
   },
 );
+
+test("a JPEG with a damaged quantization table is refused", async () => {
+  const photo = await createImage(1536, 2048).jpeg().toBuffer();
+  const tableIdIndex = photo.indexOf(Buffer.from([0xff, 0xdb])) + 4;
+  photo[tableIdIndex] = 0x0f;
+
+  await expectRefusal(uploadScan(photo), "file_damaged");
+});
 
 test.each([
   ["an empty file", "", "file_empty"],

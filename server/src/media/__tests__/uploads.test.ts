@@ -115,6 +115,24 @@ describe("on a draft", () => {
     expect(await server.listFiles()).toEqual(filesBefore);
   });
 
+  test("a second upload is refused once the draft has been deleted", async () => {
+    await uploadFile(clinician, orderId).expect(201);
+
+    await clinician.api.delete(`/orders/${orderId}`).expect(204);
+
+    await expectRefusal(uploadFile(clinician, orderId), "order_not_found");
+  });
+
+  test("the creator's upload does not authorize another user's", async () => {
+    await uploadFile(clinician, orderId).expect(201);
+    const otherClinician = await createClinician(server);
+
+    // Reading this body would give file_unsupported.
+    const upload = uploadFile(otherClinician, orderId, {}, Buffer.from("text"));
+
+    await expectRefusal(upload, "order_not_found");
+  });
+
   test("an upload that waits for a submit's lock is refused", async () => {
     const draft = await getOrder(clinician, orderId);
 
@@ -260,6 +278,7 @@ describe("on a full disk", () => {
     const { url } = await server.startInstance({
       mediaStore: {
         ...store,
+        writeFile: () => Promise.reject(error),
         createTemporaryFile: () => ({
           ...store.createTemporaryFile(),
           createWriteStream,
