@@ -5,7 +5,12 @@ const [outputDirectory = "dist"] = process.argv.slice(2);
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ["src/main.ts", "src/invite.ts", "src/convert-photo.ts"],
+  entryPoints: [
+    "src/main.ts",
+    "src/invite.ts",
+    "src/migrate.ts",
+    "src/convert-photo.ts",
+  ],
   outdir: outputDirectory,
   bundle: true,
   platform: "node",

@@ -1,11 +1,12 @@
+import { spawnSync } from "node:child_process";
 import { systemClock } from "./context";
-import { migrateDatabase } from "./db/migrate";
 import { createPool } from "./db/pool";
 import { exitWithError } from "./exit-with-error";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mail/mailer";
 import { convertPhotoInChildProcess } from "./media/conversion-process";
 import { openMediaStore } from "./media/media-store";
+import { MIGRATION_ENTRY_PATH } from "./paths";
 import { readSettings } from "./settings/read-settings";
 import { startServer } from "./start-server";
 
@@ -16,12 +17,21 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
   });
 }
 
+/** Keeps the migration tools out of the server's memory. The child prints its own failure. */
+function migrateInChildProcess(): void {
+  const { error, status } = spawnSync(
+    process.execPath,
+    [MIGRATION_ENTRY_PATH],
+    { stdio: "inherit" },
+  );
+  if (error) throw error;
+  if (status !== 0) process.exit(1);
+}
+
 async function runServer(): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createLogger("info");
-  await migrateDatabase(settings.databaseUrl, logger).catch((error: Error) =>
-    exitWithError("Cannot migrate the database at DATABASE_URL", error),
-  );
+  migrateInChildProcess();
 
   const pool = createPool(settings.databaseUrl, logger);
   const stopSignal = waitForStopSignal();

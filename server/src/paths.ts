@@ -8,7 +8,10 @@ export const WEB_BUILD_DIRECTORY = fileURLToPath(
   new URL("../../app/dist", import.meta.url),
 );
 
-/** Exists in dist/ only. */
+// These entries exist in dist/ only.
+export const MIGRATION_ENTRY_PATH = fileURLToPath(
+  new URL("migrate.js", import.meta.url),
+);
 export const CONVERSION_ENTRY_PATH = fileURLToPath(
   new URL("convert-photo.js", import.meta.url),
 );
