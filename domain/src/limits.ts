@@ -5,6 +5,7 @@ export const LIMITS = {
   lineLength: 200,
   emailLength: 254,
   noteLength: 4000,
+  listLength: 1000,
   prescriptionTextsPerClinic: 100,
   pairsPerProduct: 10,
   minWeightKg: 5,

@@ -2,7 +2,9 @@ import fc from "fast-check";
 import {
   clinicSchema,
   draftSchema,
+  emailSchema,
   followUpSchema,
+  LIMITS,
   orderQuerySchema,
   parseInput,
   patientSchema,
@@ -91,4 +93,29 @@ it("reads a query string's status list", () => {
   expect(
     parseInput(orderQuerySchema, { status: "submitted,shipped" }).status,
   ).toEqual(["submitted", "shipped"]);
+});
+
+describe("oversized input", () => {
+  test("an e-mail address of 256,000 at signs is refused", () => {
+    expect(
+      emailSchema.isValidSync("@".repeat(256_000), { abortEarly: false }),
+    ).toBe(false);
+  });
+
+  test("a name far beyond the limit is refused without being normalized", () => {
+    const fullName = "e\u0301".repeat(50_000);
+
+    expect(patientSchema.cast({ fullName }).fullName).toHaveLength(100_000);
+    expect(getParseStatus(patientSchema, { fullName })).toBe(422);
+  });
+
+  test.each([
+    [LIMITS.listLength, 200],
+    [LIMITS.listLength + 1, 422],
+    [100_000, 422],
+  ])("a list of %i items gets status %i", (itemCount, expectedStatus) => {
+    const status = "shipped,".repeat(itemCount);
+
+    expect(getParseStatus(orderQuerySchema, { status })).toBe(expectedStatus);
+  });
 });

@@ -18,17 +18,25 @@ type NullableString = StringSchema<
 >;
 type DefaultedString = StringSchema<string | undefined, object, "", "d">;
 
+const MAX_LINE_INPUT_LENGTH = 10 * LIMITS.lineLength;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 export function isUuid(text: string): boolean {
   return UUID_PATTERN.test(text);
 }
 
+/**
+ * Text beyond `maxInputLength` reaches the schema's tests unchanged, and fails
+ * them. Unicode normalization takes quadratic time on a run of combining marks.
+ */
 export function createTextSchema(
   normalize: (text: string) => string | null,
+  maxInputLength = MAX_LINE_INPUT_LENGTH,
 ): StringSchema {
   return string().transform((value: unknown) =>
-    typeof value === "string" ? normalize(value) : value,
+    typeof value === "string" && value.length <= maxInputLength
+      ? normalize(value)
+      : value,
   );
 }
 
@@ -63,7 +71,10 @@ export const lineSchema = limitLength(
 );
 
 export const noteSchema: DefaultedString = limitLength(
-  createTextSchema((text) => (isBlankText(text) ? "" : sanitizeText(text))),
+  createTextSchema(
+    (text) => (isBlankText(text) ? "" : sanitizeText(text)),
+    Infinity,
+  ),
   LIMITS.noteLength,
   "noteTooLong",
 ).default("");
@@ -71,7 +82,7 @@ export const noteSchema: DefaultedString = limitLength(
 export const emailSchema = createTextSchema(normalizeEmail)
   .max(LIMITS.emailLength, "emailInvalid")
   .email("emailInvalid")
-  .matches(/@.+\./, { message: "emailInvalid", excludeEmptyString: true });
+  .matches(/@[^@]+\./, { message: "emailInvalid", excludeEmptyString: true });
 
 export const dateSchema = createTextSchema(normalizeLine).test(
   "date",

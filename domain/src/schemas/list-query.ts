@@ -1,7 +1,8 @@
-import { array, boolean, number, object, string } from "yup";
+import { boolean, number, object, string } from "yup";
 import { ORDER_STATUSES } from "../enums";
 import { LIMITS } from "../limits";
 import { lineSchema, uuidSchema } from "./fields";
+import { createListSchema } from "./lists";
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -31,9 +32,10 @@ export const patientQuerySchema = searchQuerySchema.shape({
 });
 
 export const orderQuerySchema = searchQuerySchema.shape({
-  status: array(string().oneOf(ORDER_STATUSES).required())
-    .transform(splitCommaList)
-    .default([]),
+  status: createListSchema(
+    string().oneOf(ORDER_STATUSES).required(),
+    splitCommaList,
+  ).default([]),
   patientId: uuidSchema.transform(omitEmptyString),
   unread: boolean().default(false),
 });

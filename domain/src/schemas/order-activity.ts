@@ -10,7 +10,7 @@ import {
   pastDateSchema,
   uuidSchema,
 } from "./fields";
-import { createSetSchema } from "./set";
+import { createSetSchema } from "./lists";
 
 export const paymentSchema = object({
   id: uuidSchema.required("required"),

@@ -1,4 +1,4 @@
-import { array, date, number, object, string, type InferType } from "yup";
+import { date, number, object, string, type InferType } from "yup";
 import {
   CONCERNS,
   MEDIA_KINDS,
@@ -20,7 +20,7 @@ import {
   noteSchema,
   uuidSchema,
 } from "./fields";
-import { createSetSchema } from "./set";
+import { createListSchema, createSetSchema } from "./lists";
 
 const MAX_INT32 = 2 ** 31 - 1;
 
@@ -60,7 +60,7 @@ export const orderFieldsSchema = object({
   neededBy: allowBlank(dateSchema),
   reference: allowBlank(lineSchema),
   prescription: noteSchema,
-  products: array(orderLineSchema.required())
+  products: createListSchema(orderLineSchema.required())
     .test("distinct", "productRepeated", hasDistinctProducts)
     .default([]),
   shipTo: string().oneOf(SHIP_DESTINATIONS).nullable().default(null),
@@ -83,7 +83,7 @@ export const statusChangeSchema = object({
   to: string().oneOf(ORDER_STATUSES).required("required"),
   from: string().oneOf(ORDER_STATUSES),
   revision: revisionSchema,
-  mediaIds: array(uuidSchema.required()).max(LIMITS.filesPerOrder),
+  mediaIds: createListSchema(uuidSchema.required()).max(LIMITS.filesPerOrder),
   reason: lineSchema.nullable(),
   carrier: lineSchema.nullable(),
   trackingNumber: lineSchema.nullable(),
