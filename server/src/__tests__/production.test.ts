@@ -4,6 +4,7 @@ import { mkdir, mkdtemp, rm, symlink } from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
+import { runTransaction } from "../db/transaction";
 import {
   createClient,
   createClinician,
@@ -21,7 +22,7 @@ import {
 } from "./support/orders";
 import { startPartialUpload } from "./support/partial-upload";
 import { setUpTestServer } from "./support/test-server";
-import { waitUntil } from "./support/wait-until";
+import { waitForBlockedStatement, waitUntil } from "./support/wait-until";
 
 // These tests run the built bundles as real processes, beside the in-process server.
 
@@ -114,6 +115,33 @@ test("invalid settings stop the start without a stack trace", async () => {
   expect(code).toBe(1);
   expect(stderr).toContain("DATABASE_URL is missing");
   expect(stderr).not.toMatch(/^\s+at /m);
+});
+
+test("a failed migration stops the start and names its cause", async () => {
+  const { code, stderr } = await runNode(["dist/main.js"], {
+    ...getEnvironment(),
+    DATABASE_URL: server.database.url.replace(
+      server.database.name,
+      "solewright_test_absent",
+    ),
+  }).catch((error) => error);
+
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/Cannot migrate.*solewright_test_absent/);
+});
+
+test("SIGTERM ends a migration that is under way", async () => {
+  await runTransaction(server.pool, async (db) => {
+    await db.query("SELECT pg_advisory_xact_lock(hashtext('migrations'))");
+    const serverRun = runNode(["dist/main.js"]);
+    await waitForBlockedStatement(server.pool);
+
+    serverRun.child.kill("SIGTERM");
+
+    await expect(serverRun).rejects.toThrow(
+      "The migration was ended by SIGTERM",
+    );
+  });
 });
 
 test("the invite command mails a lab invitation", async () => {

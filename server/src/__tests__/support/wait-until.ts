@@ -11,3 +11,12 @@ export async function waitUntil(condition: () => unknown) {
     await sleep(POLL_INTERVAL_MS);
   }
 }
+
+export function waitForBlockedStatement(pool) {
+  return waitUntil(async () => {
+    const { rowCount } = await pool.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rowCount === 1;
+  });
+}

@@ -19,7 +19,10 @@ import {
 } from "../../__tests__/support/orders";
 import { startPartialUpload } from "../../__tests__/support/partial-upload";
 import { setUpTestServer } from "../../__tests__/support/test-server";
-import { waitUntil } from "../../__tests__/support/wait-until";
+import {
+  waitForBlockedStatement,
+  waitUntil,
+} from "../../__tests__/support/wait-until";
 import { runTransaction } from "../../db/transaction";
 import { markSubmitted } from "../../orders/status-queries";
 import { openMediaStore } from "../media-store";
@@ -32,15 +35,6 @@ let orderId: string;
 beforeAll(async () => {
   clinician = await createClinician(server);
 });
-
-function waitForBlockedStatement() {
-  return waitUntil(async () => {
-    const { rowCount } = await server.pool.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return rowCount === 1;
-  });
-}
 
 describe("on a draft", () => {
   beforeEach(async () => {
@@ -139,7 +133,7 @@ describe("on a draft", () => {
     const { outcome } = await runTransaction(server.pool, async (db) => {
       await markSubmitted(db, draft, new Date());
       const outcome = uploadFile(clinician, orderId).then(getOutcome);
-      await waitForBlockedStatement();
+      await waitForBlockedStatement(server.pool);
       return { outcome };
     });
 
