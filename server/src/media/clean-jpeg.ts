@@ -1,12 +1,14 @@
 import { PHOTO_LONG_EDGE_PX } from "@solewright/domain";
 import exifr from "exifr";
 import type { Metadata } from "sharp";
+import type { FileSummary } from "./file-summary";
 
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 const EXIF_HEADER = "Exif\0\0";
+const IPTC_HEADER = "Photoshop 3.0\0";
 /** Apple's encoder adds this to every JPEG: an empty IPTC resource, then its MD5 digest. */
 const EMPTY_IPTC_BLOCK = Buffer.concat([
-  Buffer.from("Photoshop 3.0\0"),
+  Buffer.from(IPTC_HEADER),
   Buffer.from("8BIM\x04\x04\0\0\0\0\0\0"),
   Buffer.from("8BIM\x04\x25\0\0\0\0\0\x10"),
   Buffer.from("d41d8cd98f00b204e9800998ecf8427e", "hex"),
@@ -21,10 +23,21 @@ async function mayHoldLocation(exif: Buffer): Promise<boolean> {
   }
 }
 
+/** sharp reports only the first IPTC block, so the header is searched for a second. */
+function hasOnlyEmptyIptc({
+  imageMetadata,
+  leadingBytes,
+}: FileSummary): boolean {
+  return (
+    imageMetadata?.iptc?.equals(EMPTY_IPTC_BLOCK) === true &&
+    leadingBytes.indexOf(IPTC_HEADER) === leadingBytes.lastIndexOf(IPTC_HEADER)
+  );
+}
+
 /** True for a JPEG as the app makes it, which is stored without being decoded. */
 export async function isCleanJpeg(
   metadata: Metadata,
-  trailingBytes: Buffer,
+  summary: FileSummary,
 ): Promise<boolean> {
   const {
     format,
@@ -41,9 +54,9 @@ export async function isCleanJpeg(
     space === "srgb" &&
     orientation === 1 &&
     Math.max(width, height) <= PHOTO_LONG_EDGE_PX &&
-    trailingBytes.equals(JPEG_END_MARKER) &&
+    summary.trailingBytes.equals(JPEG_END_MARKER) &&
     !xmp &&
-    (!iptc || iptc.equals(EMPTY_IPTC_BLOCK)) &&
+    (!iptc || hasOnlyEmptyIptc(summary)) &&
     !(exif && (await mayHoldLocation(exif)))
   );
 }

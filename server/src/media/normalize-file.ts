@@ -34,7 +34,7 @@ async function normalizeImage(
   const { width, height } = metadata;
   if (width * height > LIMITS.imagePixels)
     throw new ServiceError("image_too_large");
-  if (await isCleanJpeg(metadata, summary.trailingBytes)) {
+  if (await isCleanJpeg(metadata, summary)) {
     return { mime: "image/jpeg", width, height, bytes: summary.byteCount };
   }
 
@@ -57,12 +57,11 @@ export async function normalizeFile(
   summary: FileSummary,
   kind: MediaKind,
 ): Promise<FileProperties> {
-  const { byteCount, leadingBytes, imageMetadata } = summary;
+  const { byteCount, leadingBytes } = summary;
   if (byteCount === 0) throw new ServiceError("file_empty");
-  const isImage =
-    imageMetadata?.format === "jpeg" ||
-    filetypemime(leadingBytes).some(isDecodableMime);
-  if (isImage) return normalizeImage(context, file, summary);
+  if (filetypemime(leadingBytes).some(isDecodableMime)) {
+    return normalizeImage(context, file, summary);
+  }
 
   if (!hasPdfHeader(leadingBytes)) throw new ServiceError("file_unsupported");
   if (kind !== "pressure_scan") throw new ServiceError("pdf_not_allowed");

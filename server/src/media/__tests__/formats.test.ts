@@ -11,6 +11,9 @@ import { createImage, createPdf, PHOTO } from "../../__tests__/support/files";
 import { createDraft, uploadFile } from "../../__tests__/support/orders";
 import { setUpTestServer } from "../../__tests__/support/test-server";
 
+const NO_IPTC_ENTRIES = Buffer.alloc(0);
+const IPTC_CITY_ENTRY = Buffer.from("\x1c\x02\x5a\0\x07Dresden");
+
 const server = setUpTestServer();
 let clinician: Account;
 let orderId: string;
@@ -76,7 +79,10 @@ function insertIptcSegment(photo: Buffer, iptcEntries: Buffer) {
 }
 
 test("a JPEG with an iPhone's empty IPTC block is stored byte for byte", async () => {
-  const photo = insertIptcSegment(PHOTO, Buffer.alloc(0));
+  const photo = insertIptcSegment(
+    await createImage(1536, 2048).jpeg().toBuffer(),
+    NO_IPTC_ENTRIES,
+  );
 
   const { stored } = await uploadAndDownload(photo);
 
@@ -197,11 +203,14 @@ test.each([
   expect(await sharp(stored).metadata()).not.toHaveProperty(block);
 });
 
-test("a location in IPTC is not stored", async () => {
-  const cityEntry = Buffer.from("\x1c\x02\x5a\0\x07Dresden");
+test.each([
+  ["the only", [IPTC_CITY_ENTRY]],
+  ["a second", [NO_IPTC_ENTRIES, IPTC_CITY_ENTRY]],
+])("a location in %s IPTC block is not stored", async (_name, blocks) => {
+  const photo = await createImage(1536, 2048).jpeg().toBuffer();
 
   const { stored } = await uploadAndDownload(
-    insertIptcSegment(PHOTO, cityEntry),
+    blocks.reduceRight(insertIptcSegment, photo),
   );
 
   expect(stored.includes("Dresden")).toBe(false);
