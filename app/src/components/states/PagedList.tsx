@@ -98,6 +98,8 @@ export function PagedList<Item extends { readonly id: string }>({
         query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null
       }
       onEndReached={() => void loadNextPage()}
+      // Also sets how early rows render, so that a fast scroll does not run out of them.
+      onEndReachedThreshold={5}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({
           offset: index * averageItemLength,
