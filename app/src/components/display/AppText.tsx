@@ -31,8 +31,9 @@ export function AppText({
       {...props}
       style={[
         styles.text,
-        textStyles[variant],
-        { color: colors[color], textAlign: isCentered ? "center" : "left" },
+        variantStyles[variant],
+        colorStyles[color],
+        isCentered && styles.centered,
         style,
       ]}
     />
@@ -41,5 +42,14 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // Yoga's default. In CSS a long word would widen its row instead of wrapping.
-  text: { minWidth: 0 },
+  text: { minWidth: 0, textAlign: "left" },
+  centered: { textAlign: "center" },
 });
+
+// A browser compiles a style sheet once, and any other style object at every render.
+const variantStyles = StyleSheet.create(textStyles);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

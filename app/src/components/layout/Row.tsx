@@ -21,7 +21,7 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        { gap: space[gap] },
+        gapStyles[gap],
         wraps && styles.wrapping,
         isSpread && styles.spread,
         style,
@@ -35,3 +35,9 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
 });
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);

@@ -97,6 +97,7 @@ export function PatientStep(): ReactElement {
         renderRow={renderRow}
         // Choosing a patient re-renders every mounted row before the next step shows.
         windowSize={3}
+        initialNumToRender={8}
         header={draft.problem && <DraftNotices />}
         empty={
           <StateMessage
