@@ -29,6 +29,8 @@ export function SessionSwitch(): ReactElement {
   const { RootNavigator, loadError } = useRootNavigatorModule();
 
   useEffect(() => {
+    // The screens load while the user's stored records are read.
+    if (state.status === "opening") loadRootNavigator();
     if (state.status !== "signed_in") return;
     loadRootNavigator();
     return dismissFeedback;
@@ -36,6 +38,7 @@ export function SessionSwitch(): ReactElement {
 
   switch (state.status) {
     case "loading":
+    case "opening":
       return <LaunchView />;
     case "signed_out":
     case "expired":

@@ -11,6 +11,8 @@ const BROADCAST_TOPIC = "session";
 
 export type SessionState =
   | { readonly status: "loading" | "signed_out" | "expired" }
+  /** Still loading, but credentials have been found. */
+  | { readonly status: "opening" }
   | { readonly status: "failed"; readonly error: unknown }
   | {
       readonly status: "signed_in";
@@ -66,6 +68,8 @@ export function createSessionController(
         return store.setState({ status: "signed_out" }, true);
       }
 
+      if (store.getState().status === "loading")
+        store.setState({ status: "opening" }, true);
       const session = await openUserSession({
         userId,
         user,
